@@ -26,6 +26,11 @@ const createProject = (platform, testMatch) => ({
     '<rootDir>/jest.setup.js',
   ],
   transform: { '\\.mjs$': 'babel-jest' },
+  // Jest's resolver misreads the "./*/*" pattern in chrono-node's exports.
+  moduleNameMapper: {
+    '^chrono-node/(.+)$':
+      '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
+  },
   testMatch,
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
