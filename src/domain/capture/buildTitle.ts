@@ -1,0 +1,61 @@
+import { MAX_TITLE_LENGTH } from '../limits';
+import type { TextRange } from './textRange';
+
+// Pasted control characters and lone surrogates count as whitespace: the server rejects them.
+const WHITESPACE = /[\s\u200B\p{Cc}\p{Cs}]+/gu;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+const LEADING_PUNCTUATION = /^(?:[,;:.!?…，、；：。！？]+| [-–—] )/;
+const CLOSING_PUNCTUATION = /^[\p{Po}\p{Pe}\p{Pf}]/u;
+const TRAILING_DELIMITER = /(?: ?[,;:，、；：]| [-–—])? ?$/;
+// Combining marks, skin tones and joiners belong to the character before them.
+const CLUSTER_CONTINUATION = /[\p{M}\p{Emoji_Modifier}\p{Cf}]/u;
+const ZERO_WIDTH_JOINER = '\u200D';
+
+function splitAroundRanges(text: string, ranges: TextRange[]): string[] {
+  const starts = [0, ...ranges.map(range => range.end)];
+  return starts.map((start, index) =>
+    text.slice(start, ranges[index]?.start).replace(WHITESPACE, ' '),
+  );
+}
+
+/**
+ * Returns `text` without the sorted `ranges` and without the punctuation that only set
+ * them apart: "Ring @phone, then pay" becomes "Ring, then pay".
+ */
+export function buildTitle(text: string, ranges: TextRange[]): string {
+  const segments = splitAroundRanges(text, ranges);
+  const parts: string[] = [];
+
+  segments.forEach((segment, index) => {
+    const isBlank = segment.trim() === '';
+    const previousPart = parts.pop();
+    if (previousPart === undefined || previousPart.trim() === '') {
+      parts.push(
+        index > 0 ? segment.replace(LEADING_PUNCTUATION, '') : segment,
+      );
+    } else if (isBlank && index < segments.length - 1) {
+      parts.push(previousPart);
+    } else if (isBlank || CLOSING_PUNCTUATION.test(segment)) {
+      parts.push(previousPart.replace(TRAILING_DELIMITER, '') + segment);
+    } else {
+      parts.push(previousPart, segment);
+    }
+  });
+
+  const title = parts.join('').replace(/ {2,}/g, ' ').trim().normalize('NFC');
+  return VISIBLE_CHARACTER.test(title) ? title : '';
+}
+
+/** Cuts an over-long `title` to the limit, ellipsis included, between two characters. */
+export function truncateTitle(title: string): string {
+  const codePoints = Array.from(title);
+  let length = MAX_TITLE_LENGTH - 1;
+  while (
+    length > 1 &&
+    (CLUSTER_CONTINUATION.test(codePoints[length] ?? '') ||
+      codePoints[length - 1] === ZERO_WIDTH_JOINER)
+  ) {
+    length -= 1;
+  }
+  return `${codePoints.slice(0, length).join('').trimEnd()}…`;
+}
