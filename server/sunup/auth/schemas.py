@@ -20,7 +20,9 @@ def extract_digits(text: str) -> str:
     return "".join(str(unicodedata.decimal(char)) for char in text if char.isdecimal())
 
 
-def discard_invalid_value(value: object, handler: ValidatorFunctionWrapHandler) -> object:
+def discard_invalid_value(
+    value: object, handler: ValidatorFunctionWrapHandler
+) -> object:
     try:
         return handler(value)
     except ValidationError:
@@ -28,10 +30,13 @@ def discard_invalid_value(value: object, handler: ValidatorFunctionWrapHandler) 
 
 
 SignInCode = Annotated[
-    str, StringConstraints(max_length=MAX_CODE_INPUT_LENGTH), AfterValidator(extract_digits)
+    str,
+    StringConstraints(max_length=MAX_CODE_INPUT_LENGTH),
+    AfterValidator(extract_digits),
 ]
 
-# The device supplies these and the user cannot correct them, so they never block a sign-in.
+# The device supplies these and the user cannot correct them, so they never block a
+# sign-in.
 DeviceLocale = Annotated[LanguageTag | None, WrapValidator(discard_invalid_value)]
 DeviceTimezone = Annotated[TimezoneName | None, WrapValidator(discard_invalid_value)]
 

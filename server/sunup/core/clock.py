@@ -6,7 +6,7 @@ UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 class Clock(Protocol):
     def now(self) -> datetime:
-        """Return the current UTC time at millisecond precision, the precision of the API."""
+        """Return the current UTC time at the API's precision, milliseconds."""
 
 
 class SystemClock:

@@ -21,7 +21,7 @@ from sunup.core.clock import truncate_to_milliseconds
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(9999, 12, 30, tzinfo=UTC)
 
-# For the TypedDicts that describe a mutation's `fields`, where an absent key means "unchanged".
+# For the TypedDicts of a mutation's `fields`, where an absent key means "unchanged".
 MUTATION_FIELDS_CONFIG = ConfigDict(alias_generator=to_camel, extra="forbid")
 
 
@@ -51,13 +51,19 @@ def require_string(value: object) -> object:
 
 def normalize_instant(instant: datetime) -> datetime:
     if not MIN_INSTANT <= instant <= MAX_INSTANT:
-        raise ValueError(f"instant must be between {MIN_INSTANT.date()} and {MAX_INSTANT.date()}")
+        raise ValueError(
+            f"instant must be between {MIN_INSTANT.date()} and {MAX_INSTANT.date()}"
+        )
     return truncate_to_milliseconds(instant.astimezone(UTC))
 
 
 def format_instant(instant: datetime) -> str:
     """Format `instant` as JavaScript's `Date.toISOString` does."""
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return (
+        instant.astimezone(UTC)
+        .isoformat(timespec="milliseconds")
+        .replace("+00:00", "Z")
+    )
 
 
 Instant = Annotated[

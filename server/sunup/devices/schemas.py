@@ -9,7 +9,9 @@ from sunup.core.schemas import ApiModel, StorableText
 MAX_OCCURRENCE_KEY_LENGTH = 64
 MAX_REPORTED_KEYS = 5000
 
-OccurrenceKey = Annotated[StorableText, StringConstraints(max_length=MAX_OCCURRENCE_KEY_LENGTH)]
+OccurrenceKey = Annotated[
+    StorableText, StringConstraints(max_length=MAX_OCCURRENCE_KEY_LENGTH)
+]
 OccurrenceKeys = Annotated[list[OccurrenceKey], Field(max_length=MAX_REPORTED_KEYS)]
 
 

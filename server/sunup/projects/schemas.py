@@ -11,7 +11,9 @@ MAX_PROJECT_NAME_LENGTH = 60
 
 ProjectName = Annotated[
     StorableText,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PROJECT_NAME_LENGTH),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_PROJECT_NAME_LENGTH
+    ),
 ]
 
 

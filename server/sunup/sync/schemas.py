@@ -44,7 +44,7 @@ class Mutation(ApiModel):
 
 
 class MalformedMutation(ApiModel):
-    """A mutation with an invalid envelope. It is rejected without failing the whole request."""
+    """Has an invalid envelope, and is rejected without failing the whole request."""
 
     id: UUID
 
@@ -55,7 +55,9 @@ ReceivedMutation = Annotated[
 
 
 class PushRequest(ApiModel):
-    mutations: Annotated[list[ReceivedMutation], Field(max_length=MAX_MUTATIONS_PER_PUSH)]
+    mutations: Annotated[
+        list[ReceivedMutation], Field(max_length=MAX_MUTATIONS_PER_PUSH)
+    ]
     device_report: DeviceReport | None = None
 
 
@@ -97,3 +99,7 @@ class PullResponse(ApiModel):
     tags: list[Tag]
     focus_sessions: list[FocusSession]
     removed_entities: list[RemovedEntity]
+
+
+class LiveAuthentication(ApiModel):
+    token: str

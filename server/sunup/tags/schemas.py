@@ -10,7 +10,9 @@ MAX_TAG_NAME_LENGTH = 40
 
 TagName = Annotated[
     StorableText,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TAG_NAME_LENGTH),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_TAG_NAME_LENGTH
+    ),
 ]
 
 

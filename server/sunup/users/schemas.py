@@ -6,18 +6,23 @@ from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StrictBool, StringConstraints, with_config
-from pydantic_core import PydanticCustomError
 from typing_extensions import TypedDict
 
+from sunup.core.errors import InvalidRequestError
 from sunup.core.schemas import MUTATION_FIELDS_CONFIG, ApiModel, Instant, StorableText
 
 MAX_DISPLAY_NAME_LENGTH = 80
 MAX_EMAIL_INPUT_LENGTH = 1000
-INVALID_EMAIL_ERROR_TYPE = "invalid_email"
+
+
+class InvalidEmailError(InvalidRequestError, ValueError):
+    """A ValueError, so that Pydantic treats it as a failed validation."""
+
+    error_code = "invalidEmail"
 
 
 def normalize_email(text: str) -> str:
-    """Return the lower-case address in `text`, which may be padded, full-width or `Name <a@b>`."""
+    """`text` may be padded, full-width, in any case, or of the form `Name <a@b>`."""
     try:
         address = validate_email(
             unicodedata.normalize("NFKC", text).strip(),
@@ -26,7 +31,7 @@ def normalize_email(text: str) -> str:
             allow_smtputf8=False,
         )
     except EmailNotValidError as error:
-        raise PydanticCustomError(INVALID_EMAIL_ERROR_TYPE, "not a valid email address") from error
+        raise InvalidEmailError("email is not a valid address") from error
     return address.normalized.lower()
 
 
@@ -48,13 +53,18 @@ EmailAddress = Annotated[
 ]
 DisplayName = Annotated[
     StorableText,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH
+    ),
 ]
 LanguageTag = Annotated[
-    str, StringConstraints(pattern=r"^[A-Za-z]{2,3}([-_][A-Za-z0-9]{1,8})*$", max_length=64)
+    str,
+    StringConstraints(pattern=r"^[A-Za-z]{2,3}([-_][A-Za-z0-9]{1,8})*$", max_length=64),
 ]
 TimezoneName = Annotated[str, AfterValidator(validate_timezone)]
-WallClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+WallClockTime = Annotated[
+    str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
+]
 
 
 class User(ApiModel):

@@ -1,0 +1,110 @@
+"""Runs the server for development. Reads DATABASE_URL, REDIS_URL and PORT_OFFSET."""
+
+import argparse
+import os
+import signal
+from contextlib import ExitStack
+
+from dev.demo.seed import DEMO_PASSWORD, ROBIN_EMAIL, SAM_EMAIL, seed_demo_accounts
+from dev.environment import (
+    LOOPBACK_HOST,
+    build_environment,
+    get_database_url,
+    get_redis_url,
+)
+from dev.ephemeral import create_ephemeral_storage
+from dev.mailbox.server import run_mailbox
+from dev.ports import Ports, build_ports
+from dev.processes import (
+    build_process_arguments,
+    is_port_open,
+    run_processes,
+    supervise_processes,
+    wait_for_port,
+)
+from dev.services import create_dev_services
+from dev.storage import (
+    check_redis,
+    create_database,
+    migrate_database,
+)
+
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument(
+        "--host",
+        nargs="?",
+        const="0.0.0.0",
+        default=LOOPBACK_HOST,
+        help="serve the API on the local network, for a physical phone",
+    )
+    parser.add_argument(
+        "--ephemeral",
+        action="store_true",
+        help="use a new database and Redis key prefix, and remove both on exit",
+    )
+    return parser.parse_args()
+
+
+def handle_stop_signal(signal_number: int, frame: object) -> None:
+    # A second signal would interrupt the cleanup and leave processes running.
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    raise SystemExit(0)
+
+
+def check_ports(ports: Ports) -> None:
+    for port in (ports.api, ports.inbound_smtp, ports.mailbox_http, ports.mailbox_smtp):
+        if is_port_open(port):
+            raise SystemExit(
+                f"Port {port} is in use. Stop its process or set PORT_OFFSET."
+            )
+
+
+def print_addresses(ports: Ports) -> None:
+    print(
+        f"API           http://localhost:{ports.api}\n"
+        f"Mailbox       http://localhost:{ports.mailbox_http} (codes and invites)\n"
+        f"Inbound SMTP  localhost:{ports.inbound_smtp}\n"
+        f"Demo login    {ROBIN_EMAIL} or {SAM_EMAIL}, password {DEMO_PASSWORD}",
+        flush=True,
+    )
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    port_offset = int(os.environ.get("PORT_OFFSET") or 0)
+    ports = build_ports(port_offset)
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, handle_stop_signal)
+    check_ports(ports)
+    check_redis(get_redis_url())
+
+    with ExitStack() as stack:
+        environment = build_environment(ports)
+        if arguments.ephemeral:
+            environment |= stack.enter_context(
+                create_ephemeral_storage(f"sunup_ephemeral_{port_offset}")
+            )
+        else:
+            create_database(get_database_url())
+            migrate_database(get_database_url())
+        os.environ.update(environment)
+        services = create_dev_services()
+        seed_demo_accounts(services)
+        services.database.engine.dispose()
+
+        stack.enter_context(run_mailbox(ports))
+        processes = stack.enter_context(
+            run_processes(build_process_arguments(ports, arguments.host), environment)
+        )
+        wait_for_port(ports.api, processes)
+        print_addresses(ports)
+        supervise_processes(processes)
+
+
+if __name__ == "__main__":
+    main()

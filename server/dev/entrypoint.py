@@ -1,0 +1,44 @@
+"""Runs one server process with the development fakes."""
+
+import logging
+import sys
+
+import uvicorn
+
+from dev.identity.wiring import add_identity_routes
+from dev.push.wiring import add_push_routes
+from dev.services import create_dev_services
+from sunup.app import create_app
+from sunup.inbound_mail.receiver import run_receiver
+from sunup.jobs.worker import create_celery_app
+from sunup.services import Services
+
+
+def run_api(services: Services, host: str, port: int) -> None:
+    app = create_app(services.settings, services)
+    add_identity_routes(app, services)
+    add_push_routes(app, services)
+    uvicorn.run(app, host=host, port=port, log_config=None, timeout_graceful_shutdown=2)
+
+
+def main() -> None:
+    logging.basicConfig(
+        level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s"
+    )
+    logging.getLogger("dev").setLevel(logging.INFO)
+    services = create_dev_services()
+    match sys.argv[1:]:
+        case ["api", host, port]:
+            run_api(services, host, int(port))
+        case ["celery", *arguments]:
+            create_celery_app(services).start(arguments)
+        case ["inbound-mail"]:
+            run_receiver(services)
+        case _:
+            raise SystemExit(
+                "expected: api <host> <port> | celery <arguments> | inbound-mail"
+            )
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+ACCOUNT_JOBS: tuple[JobDefinition, ...] = ()

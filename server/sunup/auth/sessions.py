@@ -1,0 +1,94 @@
+"""Session tokens: a JWT that names a row of the sessions table."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.orm import Session
+
+from sunup.auth.models import SessionRow
+from sunup.auth.schemas import SessionResponse
+from sunup.core.errors import UnauthorizedError
+from sunup.core.keys import derive_key
+from sunup.services import Services
+from sunup.sync.payloads import load_user
+
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "sunup:session"
+SESSION_IDLE_TIMEOUT = timedelta(days=365)
+# A session in use is extended at most this often, so that most requests write nothing.
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_SESSION = select(SessionRow.user_id, SessionRow.expires_at).where(
+    SessionRow.id == bindparam("session_id")
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated caller."""
+
+    user_id: UUID
+    session_id: UUID
+
+
+def derive_signing_key(services: Services) -> jwt.Key:
+    secret = derive_key(services.settings.secret_key, "session-token")
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)
+
+
+def create_session(
+    services: Services, session: Session, user_id: UUID
+) -> SessionResponse:
+    now = services.clock.now()
+    row = SessionRow(
+        id=uuid4(),
+        user_id=user_id,
+        created_at=now,
+        expires_at=now + SESSION_IDLE_TIMEOUT,
+    )
+    session.add(row)
+    claims = {"aud": TOKEN_AUDIENCE, "sub": str(user_id), "sid": str(row.id)}
+    return SessionResponse(
+        token=jwt.encode(claims, derive_signing_key(services), TOKEN_ALGORITHM),
+        user=load_user(session, user_id, services.settings.inbox_domain),
+    )
+
+
+def decode_session_id(services: Services, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            derive_signing_key(services),
+            [TOKEN_ALGORITHM],
+            audience=TOKEN_AUDIENCE,
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("bearer token is not a session token") from error
+    return UUID(claims["sid"])
+
+
+def authenticate_token(services: Services, token: str) -> Principal:
+    session_id = decode_session_id(services, token)
+    now = services.clock.now()
+    with services.database.open_read_session() as session:
+        row = session.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+    if row is None or row.expires_at <= now:
+        raise UnauthorizedError("session has been revoked or has expired")
+
+    expires_at = now + SESSION_IDLE_TIMEOUT
+    if expires_at - row.expires_at >= SESSION_RENEWAL_INTERVAL:
+        with services.database.begin_transaction() as session:
+            session.execute(
+                update(SessionRow)
+                .where(SessionRow.id == session_id)
+                .values(expires_at=expires_at)
+            )
+    return Principal(user_id=row.user_id, session_id=session_id)
+
+
+def revoke_session(session: Session, session_id: UUID) -> None:
+    """After the commit, `publish_change` makes the session's WebSocket close."""
+    session.execute(delete(SessionRow).where(SessionRow.id == session_id))

@@ -1,0 +1,32 @@
+import logging
+import traceback
+from types import TracebackType
+
+from pythonjsonlogger.json import JsonFormatter
+from typing_extensions import override
+
+ExceptionInfo = (
+    tuple[type[BaseException], BaseException, TracebackType | None]
+    | tuple[None, None, None]
+)
+
+
+class RedactingJsonFormatter(JsonFormatter):
+    """Omits an exception's message, which can quote a row or a request."""
+
+    @override
+    def formatException(self, ei: ExceptionInfo) -> str:
+        exception_type, _, stack = ei
+        return "".join([*traceback.format_tb(stack), repr(exception_type)])
+
+
+def configure_logging() -> None:
+    """Write one JSON object a line to stderr."""
+    handler = logging.StreamHandler()
+    handler.setFormatter(
+        RedactingJsonFormatter(["levelname", "name", "message"], timestamp=True)
+    )
+    # At INFO, libraries log URLs and addresses: httpx logs push endpoints, aiosmtpd
+    # senders.
+    logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    logging.getLogger("sunup").setLevel(logging.INFO)

@@ -1,0 +1,5 @@
+from sunup.core.settings import EnvironmentSettings
+
+
+class IdentitySettings(EnvironmentSettings):
+    """Sign-in with Apple and Google."""

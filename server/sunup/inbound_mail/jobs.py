@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+INBOUND_MAIL_JOBS: tuple[JobDefinition, ...] = ()

@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+PUSH_JOBS: tuple[JobDefinition, ...] = ()

@@ -1,0 +1,5 @@
+from sunup.core.settings import EnvironmentSettings
+
+
+class PushSettings(EnvironmentSettings):
+    """APNs and Web Push."""

@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+REMINDER_JOBS: tuple[JobDefinition, ...] = ()

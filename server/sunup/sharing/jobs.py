@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+SHARING_JOBS: tuple[JobDefinition, ...] = ()

@@ -1,0 +1,3 @@
+from sunup.jobs.definition import JobDefinition
+
+TASK_JOBS: tuple[JobDefinition, ...] = ()
