@@ -1,0 +1,25 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group
+        android:scaleX="0.7"
+        android:scaleY="0.7"
+        android:translateX="20.4"
+        android:translateY="20.4">
+        <path
+            android:fillColor="#FBBF24"
+            android:pathData="M32 51a16 16 0 0 1 32 0a16 16 0 0 1 -32 0z" />
+        <path
+            android:pathData="M48 19v7M25.4 28.4l5 5M70.6 28.4l-5 5"
+            android:strokeColor="#FBBF24"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="5" />
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M21 53h12.5a4 4 0 0 1 3.5 2.1l1.8 3.3a4 4 0 0 0 3.5 2.1h11.4a4 4 0 0 0 3.5 -2.1l1.8 -3.3a4 4 0 0 1 3.5 -2.1H75a3 3 0 0 1 3 3v11a10 10 0 0 1 -10 10H28a10 10 0 0 1 -10 -10V56a3 3 0 0 1 3 -3z" />
+    </group>
+</vector>

@@ -1,0 +1,20 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="48dp"
+    android:height="48dp"
+    android:viewportWidth="48"
+    android:viewportHeight="48">
+    <path
+        android:fillColor="#D7F5E6"
+        android:pathData="M2 24a22 22 0 0 1 44 0a22 22 0 0 1 -44 0z" />
+    <group
+        android:translateX="12"
+        android:translateY="12">
+        <path
+            android:pathData="M2 12l4 -8h12l4 8v6a2 2 0 0 1 -2 2H4a2 2 0 0 1 -2 -2zM2 12h6l2 3h4l2 -3h6"
+            android:strokeColor="#065F46"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="2" />
+    </group>
+</vector>
