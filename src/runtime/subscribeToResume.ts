@@ -1,0 +1,16 @@
+import type { CoreServices, Unsubscribe } from '../services/CoreServices';
+
+/** Calls `listener` when the app returns to the foreground or the network reconnects. */
+export function subscribeToResume(
+  { appState, network }: CoreServices,
+  listener: () => void,
+): Unsubscribe {
+  const subscriptions = [appState, network].map(source =>
+    source.subscribe(isAvailable => {
+      if (isAvailable) {
+        listener();
+      }
+    }),
+  );
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

@@ -1,0 +1,35 @@
+import type { CoreServices } from '../services/CoreServices';
+import type { DeviceReport } from '../services/generated';
+
+/** Awaited inside a sync cycle, so it must not wait for one. */
+export type DeviceReportProvider = () => Promise<DeviceReport | null>;
+
+/** Tracks which device report the server has accepted. */
+export class DeviceReporter {
+  private acceptedReportJson: string | null = null;
+
+  constructor(
+    private readonly getReport: DeviceReportProvider,
+    private readonly logError: CoreServices['logError'],
+  ) {}
+
+  /** Returns null if the server has the current report. A failing provider does not block edits. */
+  async getUnsentReport(): Promise<DeviceReport | null> {
+    try {
+      const report = await this.getReport();
+      if (JSON.stringify(report) === this.acceptedReportJson) {
+        return null;
+      }
+      // If the response is lost, the server may hold either report.
+      this.acceptedReportJson = null;
+      return report;
+    } catch (error) {
+      this.logError('The device report provider failed', error);
+      return null;
+    }
+  }
+
+  markAccepted(report: DeviceReport): void {
+    this.acceptedReportJson = JSON.stringify(report);
+  }
+}

@@ -1,0 +1,56 @@
+import {
+  applyPullResponse,
+  type ConfirmedState,
+  EMPTY_COLLECTIONS,
+} from '../domain/confirmedState';
+import { estimateClockOffset } from '../domain/estimateClockOffset';
+import { selectConfirmedState } from '../redux/selectors';
+import { confirmedStateReplaced } from '../redux/slices/entitiesSlice';
+import { getErrorCode } from '../services/api/ApiError';
+import { fetchChanges } from '../services/api/syncApi';
+import type { SyncContext } from './SyncContext';
+
+/** Applies every page after the cursor of `initialState`. `onPartialState` follows each page but the last. */
+async function fetchAllPages(
+  { services: { clock }, apiClient, signal }: SyncContext,
+  initialState: ConfirmedState,
+  onPartialState?: (state: ConfirmedState) => Promise<unknown>,
+): Promise<ConfirmedState> {
+  let state = initialState;
+  while (true) {
+    const requestTimeMs = clock.now();
+    const page = await fetchChanges(apiClient, state.cursor, signal);
+    const clockOffsetMs = estimateClockOffset(state.clockOffsetMs, {
+      serverTimeMs: Date.parse(page.serverTime),
+      requestTimeMs,
+      responseTimeMs: clock.now(),
+    });
+    state = { ...applyPullResponse(state, page), clockOffsetMs };
+    if (!page.hasMore) {
+      return state;
+    }
+    await onPartialState?.(state);
+  }
+}
+
+/** Brings the confirmed state up to date. Resolves with whether the result is persisted. */
+export async function pullChanges(context: SyncContext): Promise<boolean> {
+  const { store, persistence } = context;
+  const state = selectConfirmedState(store.getState());
+
+  function commitState(newState: ConfirmedState): Promise<boolean> {
+    store.dispatch(confirmedStateReplaced(newState));
+    return persistence.saveConfirmedState();
+  }
+
+  try {
+    return commitState(await fetchAllPages(context, state, commitState));
+  } catch (error) {
+    if (getErrorCode(error) !== 'cursorExpired') {
+      throw error;
+    }
+    // The current entities stay visible until their replacement is complete.
+    const emptyState = { ...state, ...EMPTY_COLLECTIONS, cursor: null };
+    return commitState(await fetchAllPages(context, emptyState));
+  }
+}
