@@ -13,7 +13,7 @@ export const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 export function buildAndroidResources(
   translations: Translation[],
 ): Record<string, string> {
-  const files = {
+  const files: Record<string, string> = {
     [`${RESOURCE_DIRECTORY}/xml/locales_config.xml`]: serializeDocument([
       '<locale-config xmlns:android="http://schemas.android.com/apk/res/android">',
       ...LOCALES.map(locale => `    <locale android:name="${locale}" />`),
