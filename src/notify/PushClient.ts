@@ -1,0 +1,42 @@
+import type { NotificationContent } from './Scheduler';
+
+export type PushPayload =
+  | { type: 'sync' }
+  | ({ type: 'alert' } & NotificationContent);
+
+export type PushSubscription =
+  | { transport: 'apns'; token: string; sandbox: boolean; encryptionKey: string }
+  | { transport: 'webPush'; endpoint: string; p256dh: string; auth: string };
+
+export interface PushConfig {
+  vapidPublicKey: string | null;
+  apnsAvailable: boolean;
+}
+
+export type PushRegistration =
+  | { status: 'ready'; subscription: PushSubscription }
+  /** Android without a UnifiedPush distributor. */
+  | { status: 'noDistributor' }
+  /** The browser has no push service, or the server has no key for the transport. */
+  | { status: 'unavailable' };
+
+export interface PushListener {
+  /** Periodic background refresh arrives as a `sync` payload. */
+  onPayload(payload: PushPayload): Promise<void>;
+  onRegistrationChanged(): void;
+}
+
+/** The device's end of the push backup. */
+export interface PushClient {
+  register(config: PushConfig, deviceId: string): Promise<PushRegistration>;
+  unregister(): Promise<void>;
+  /**
+   * Returns the occurrence keys that alerted outside this process: in the iOS
+   * Notification Service Extension, the service worker or another browser tab.
+   */
+  listAlertedKeys(): Promise<string[]>;
+  /** Replaces the occurrence keys for which the iOS extension silences a push. */
+  setKnownKeys(occurrenceKeys: string[]): Promise<void>;
+  /** Returns the unsubscribe function. */
+  subscribe(listener: PushListener): () => void;
+}
