@@ -1,0 +1,65 @@
+import type { PushClient, PushListener } from '../../src/notify/PushClient';
+
+const RECONNECT_DELAY_MS = 2000;
+
+// The example subscription keys of RFC 8291. The dev gateway does not encrypt.
+const SUBSCRIPTION_KEYS = {
+  p256dh:
+    'BCVxsr7N_eNgVRqvHtD0zTZsEc6-VV-JvLexhqUzORcxaOzi6-AYWXvTBHm4bjyPjs7Vd8pZGH6SRpkNtoIAiw4',
+  auth: 'BTBZMqHH6r4Tts7J_aSIgg',
+};
+
+/**
+ * Receives the dev gateway's pushes over a WebSocket while the app runs.
+ * Background refresh and shared keys still come from `platformClient`.
+ */
+export function createFakePushClient(platformClient: PushClient, apiUrl: string): PushClient {
+  let currentListener: PushListener | null = null;
+  let currentSocket: WebSocket | null = null;
+
+  function disconnect(): void {
+    currentSocket?.close();
+    currentSocket = null;
+  }
+
+  function connect(deviceId: string): void {
+    disconnect();
+    const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/dev/push/${deviceId}`);
+    currentSocket = socket;
+    socket.onmessage = event => currentListener?.onPayload(JSON.parse(event.data));
+    socket.onclose = () => {
+      setTimeout(() => {
+        if (currentSocket === socket) {
+          connect(deviceId);
+        }
+      }, RECONNECT_DELAY_MS);
+    };
+  }
+
+  return {
+    ...platformClient,
+
+    async register(_config, deviceId) {
+      connect(deviceId);
+      const endpoint = `https://push.sunup.example/${deviceId}`;
+      return {
+        status: 'ready',
+        subscription: { transport: 'webPush', endpoint, ...SUBSCRIPTION_KEYS },
+      };
+    },
+
+    async unregister() {
+      disconnect();
+      await platformClient.unregister();
+    },
+
+    subscribe(listener) {
+      currentListener = listener;
+      const unsubscribe = platformClient.subscribe(listener);
+      return () => {
+        currentListener = null;
+        unsubscribe();
+      };
+    },
+  };
+}
