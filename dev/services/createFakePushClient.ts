@@ -1,4 +1,5 @@
 import type { PushClient, PushListener } from '../../src/notify/PushClient';
+import type { CoreServices } from '../../src/services/CoreServices';
 
 const RECONNECT_DELAY_MS = 2000;
 
@@ -13,27 +14,30 @@ const SUBSCRIPTION_KEYS = {
  * Receives the dev gateway's pushes over a WebSocket while the app runs.
  * Background refresh and shared keys still come from `platformClient`.
  */
-export function createFakePushClient(platformClient: PushClient, apiUrl: string): PushClient {
+export function createFakePushClient(
+  platformClient: PushClient,
+  { apiUrl, openSocket, clock }: CoreServices,
+): PushClient {
   let currentListener: PushListener | null = null;
-  let currentSocket: WebSocket | null = null;
-
-  function disconnect(): void {
-    currentSocket?.close();
-    currentSocket = null;
-  }
+  /** Closes the socket, or cancels the pending reconnection. */
+  let disconnect: (() => void) | null = null;
 
   function connect(deviceId: string): void {
-    disconnect();
-    const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/dev/push/${deviceId}`);
-    currentSocket = socket;
-    socket.onmessage = event => currentListener?.onPayload(JSON.parse(event.data));
-    socket.onclose = () => {
-      setTimeout(() => {
-        if (currentSocket === socket) {
-          connect(deviceId);
-        }
-      }, RECONNECT_DELAY_MS);
-    };
+    disconnect?.();
+    const socket = openSocket(
+      `${apiUrl.replace(/^http/, 'ws')}/dev/push/${deviceId}`,
+      {
+        onOpen() {},
+        onMessage: data => currentListener?.onPayload(JSON.parse(data)),
+        onClose() {
+          disconnect = clock.setTimeout(
+            () => connect(deviceId),
+            RECONNECT_DELAY_MS,
+          );
+        },
+      },
+    );
+    disconnect = () => socket.close();
   }
 
   return {
@@ -49,7 +53,7 @@ export function createFakePushClient(platformClient: PushClient, apiUrl: string)
     },
 
     async unregister() {
-      disconnect();
+      disconnect?.();
       await platformClient.unregister();
     },
 

@@ -16,7 +16,11 @@ export function createNotificationServices(): NotificationServices {
     // Both modules exist only on iOS.
     pushClient:
       NativeOccurrenceKeys && NativeBackgroundSync
-        ? createApnsClient(NativePush, NativeOccurrenceKeys, NativeBackgroundSync)
+        ? createApnsClient(
+            NativePush,
+            NativeOccurrenceKeys,
+            NativeBackgroundSync,
+          )
         : createUnifiedPushClient(NativePush),
   };
 }

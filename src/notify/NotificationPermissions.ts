@@ -12,10 +12,7 @@ export interface PermissionState {
 }
 
 export type SystemSettingsPage =
-  | 'notifications'
-  | 'channel'
-  | 'exactAlarms'
-  | 'battery';
+  'notifications' | 'channel' | 'exactAlarms' | 'battery';
 
 export interface NotificationPermissions {
   getState(): Promise<PermissionState>;

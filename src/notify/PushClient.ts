@@ -1,11 +1,15 @@
 import type { NotificationContent } from './Scheduler';
 
 export type PushPayload =
-  | { type: 'sync' }
-  | ({ type: 'alert' } & NotificationContent);
+  { type: 'sync' } | ({ type: 'alert' } & NotificationContent);
 
 export type PushSubscription =
-  | { transport: 'apns'; token: string; sandbox: boolean; encryptionKey: string }
+  | {
+      transport: 'apns';
+      token: string;
+      sandbox: boolean;
+      encryptionKey: string;
+    }
   | { transport: 'webPush'; endpoint: string; p256dh: string; auth: string };
 
 export interface PushConfig {

@@ -5,15 +5,18 @@ export function toFireAtMs(instant: string): number {
   return Math.floor(Date.parse(instant) / 1000) * 1000;
 }
 
-export function getReminderKey(taskId: string, reminderAt: string): string {
-  return `${taskId}:${toFireAtMs(reminderAt) / 1000}`;
+/** The id alone would suppress a second reminder on the same task. */
+export function getOccurrenceKey(
+  notificationId: string,
+  instant: string,
+): string {
+  return `${notificationId}:${toFireAtMs(instant) / 1000}`;
 }
 
 export function getSummaryKey(date: CalendarDate): string {
   return `summary:${date}`;
 }
 
-/** A focus session is one phase, so it ends at most once. */
-export function getFocusEndKey(sessionId: string): string {
+export function getFocusEndId(sessionId: string): string {
   return `focus:${sessionId}`;
 }

@@ -22,7 +22,11 @@ export function registerNotificationHandlers(
     }
     const { type, ...content } = payload;
     const isNew = await database.claimKey(content.occurrenceKey);
-    const options = buildNotificationOptions(content, isNew, await database.getLabels());
+    const options = buildNotificationOptions(
+      content,
+      isNew,
+      await database.getLabels(),
+    );
     await scope.registration.showNotification(content.title, options);
     if (isNew) {
       const deliveryChannel = new BroadcastChannel(DELIVERY_CHANNEL_NAME);
@@ -35,9 +39,15 @@ export function registerNotificationHandlers(
   async function handleClick(event: NotificationEvent): Promise<void> {
     const action = REMINDER_ACTIONS.find(id => id === event.action) ?? 'open';
     event.notification.close();
-    await database.enqueueResponse({ action, notification: event.notification.data });
+    await database.enqueueResponse({
+      action,
+      notification: event.notification.data,
+    });
     // The most recently focused tab is first.
-    const [client] = await scope.clients.matchAll({ type: 'window', includeUncontrolled: true });
+    const [client] = await scope.clients.matchAll({
+      type: 'window',
+      includeUncontrolled: true,
+    });
     if (!client) {
       await scope.clients.openWindow('/');
       return;
@@ -49,5 +59,7 @@ export function registerNotificationHandlers(
   }
 
   scope.addEventListener('push', event => event.waitUntil(handlePush(event)));
-  scope.addEventListener('notificationclick', event => event.waitUntil(handleClick(event)));
+  scope.addEventListener('notificationclick', event =>
+    event.waitUntil(handleClick(event)),
+  );
 }

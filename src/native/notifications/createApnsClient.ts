@@ -14,7 +14,9 @@ export function createApnsClient(
 ): PushClient {
   return {
     async register(config) {
-      const { apns } = config.apnsAvailable ? await push.registerDevice(null) : {};
+      const { apns } = config.apnsAvailable
+        ? await push.registerDevice(null)
+        : {};
       return apns
         ? { status: 'ready', subscription: { transport: 'apns', ...apns } }
         : { status: 'unavailable' };

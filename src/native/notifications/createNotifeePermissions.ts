@@ -14,7 +14,9 @@ import type { NotificationChannel } from '../../notify/Scheduler';
 
 const REMINDERS_CHANNEL: NotificationChannel = 'reminders';
 
-function toPermission(status: AuthorizationStatus): PermissionState['notifications'] {
+function toPermission(
+  status: AuthorizationStatus,
+): PermissionState['notifications'] {
   if (status === AuthorizationStatus.NOT_DETERMINED) {
     return 'undetermined';
   }
@@ -44,7 +46,8 @@ async function getAndroidState(): Promise<PermissionState> {
     notifications: toPermission(settings.authorizationStatus),
     isChannelEnabled: !channel?.blocked,
     isSoundEnabled: importance >= AndroidImportance.DEFAULT,
-    areExactAlarmsAllowed: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    areExactAlarmsAllowed:
+      settings.android.alarm !== AndroidNotificationSetting.DISABLED,
     isBatteryUnrestricted: !isBatteryOptimized,
   };
 }
@@ -69,6 +72,8 @@ export function createNotifeePermissions(): NotificationPermissions {
     async requestNotifications() {
       await notifee.requestPermission();
     },
-    openSettings: isAndroid ? openAndroidSettings : () => Linking.openSettings(),
+    openSettings: isAndroid
+      ? openAndroidSettings
+      : () => Linking.openSettings(),
   };
 }

@@ -15,7 +15,9 @@ import {
 import { subscribeToNotifee } from './subscribeToNotifee';
 
 /** Each call does nothing on the other platform. */
-async function registerChannelsAndCategories(labels: SchedulerLabels): Promise<void> {
+async function registerChannelsAndCategories(
+  labels: SchedulerLabels,
+): Promise<void> {
   await notifee.createChannels(
     Object.entries(labels.channels).map(([id, name]) => ({
       id,
@@ -28,7 +30,11 @@ async function registerChannelsAndCategories(labels: SchedulerLabels): Promise<v
     {
       id: 'reminder',
       // iOS can suspend a background launch before JavaScript receives the press.
-      actions: REMINDER_ACTIONS.map(id => ({ id, title: labels.actions[id], foreground: true })),
+      actions: REMINDER_ACTIONS.map(id => ({
+        id,
+        title: labels.actions[id],
+        foreground: true,
+      })),
     },
   ]);
 }
@@ -62,23 +68,30 @@ export function createNotifeeScheduler(): Scheduler {
     },
 
     async schedule(notification) {
-      await notifee.createTriggerNotification(toNotifeeNotification(notification, getLabels()), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: notification.fireAtMs,
-        // Without the exact alarm permission the library sets an inexact alarm.
-        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-      });
+      await notifee.createTriggerNotification(
+        toNotifeeNotification(notification, getLabels()),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: notification.fireAtMs,
+          // Without the exact alarm permission the library sets an inexact alarm.
+          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+        },
+      );
     },
 
     cancelScheduled: id => notifee.cancelTriggerNotification(id),
 
     async listDisplayed() {
       const entries = await notifee.getDisplayedNotifications();
-      return entries.flatMap(entry => parseNotifeeNotification(entry.notification) ?? []);
+      return entries.flatMap(
+        entry => parseNotifeeNotification(entry.notification) ?? [],
+      );
     },
 
     async display(notification) {
-      await notifee.displayNotification(toNotifeeNotification(notification, getLabels()));
+      await notifee.displayNotification(
+        toNotifeeNotification(notification, getLabels()),
+      );
     },
 
     removeDisplayed: id => notifee.cancelDisplayedNotification(id),

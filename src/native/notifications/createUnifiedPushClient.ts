@@ -14,7 +14,10 @@ export function createUnifiedPushClient(push: PushModule): PushClient {
       }
       const { webPush } = await push.registerDevice(vapidPublicKey);
       return webPush
-        ? { status: 'ready', subscription: { transport: 'webPush', ...webPush } }
+        ? {
+            status: 'ready',
+            subscription: { transport: 'webPush', ...webPush },
+          }
         : { status: 'noDistributor' };
     },
 
@@ -29,12 +32,19 @@ export function createUnifiedPushClient(push: PushModule): PushClient {
         } catch {
           // A rejected task would hold its wake lock until the timeout. A JSON
           // error quotes the payload, which has task text, so it is not logged.
-          console.error(`Discarded an invalid push payload of length ${data.payload.length}`);
+          console.error(
+            `Discarded an invalid push payload of length ${data.payload.length}`,
+          );
         }
       }
 
-      AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => runHeadlessTask);
-      const subscription = push.onRegistrationChanged(() => listener.onRegistrationChanged());
+      AppRegistry.registerHeadlessTask(
+        HEADLESS_TASK_NAME,
+        () => runHeadlessTask,
+      );
+      const subscription = push.onRegistrationChanged(() =>
+        listener.onRegistrationChanged(),
+      );
       return () => subscription.remove();
     },
   };

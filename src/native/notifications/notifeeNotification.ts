@@ -23,12 +23,19 @@ const CHANNEL_BY_KIND: Record<NotificationKind, NotificationChannel> = {
 };
 
 /** These kinds break through an iOS Focus mode and the scheduled summary. */
-const TIME_SENSITIVE_KINDS: NotificationKind[] = ['reminder', 'test', 'focusEnd'];
+const TIME_SENSITIVE_KINDS: NotificationKind[] = [
+  'reminder',
+  'test',
+  'focusEnd',
+];
 
 /** Android parses the title and the body as HTML. */
 function escapeText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+    ? text
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('>', '&gt;')
     : text;
 }
 
@@ -46,7 +53,9 @@ export function toNotifeeNotification(
     ios: {
       categoryId: kind,
       sound: 'default',
-      interruptionLevel: TIME_SENSITIVE_KINDS.includes(kind) ? 'timeSensitive' : 'active',
+      interruptionLevel: TIME_SENSITIVE_KINDS.includes(kind)
+        ? 'timeSensitive'
+        : 'active',
       // In the foreground the app shows its own banner.
       foregroundPresentationOptions: { banner: false, list: true, sound: true },
     },
@@ -60,7 +69,10 @@ export function toNotifeeNotification(
       sound: 'default',
       pressAction: { id: 'default', launchActivity: 'default' },
       // An action without launchActivity runs as a headless task.
-      actions: actions.map(id => ({ title: labels.actions[id], pressAction: { id } })),
+      actions: actions.map(id => ({
+        title: labels.actions[id],
+        pressAction: { id },
+      })),
     },
   };
 }

@@ -19,7 +19,10 @@ export function subscribeToNotifee(listener: SchedulerListener): () => void {
       await listener.onDelivered(notification);
     } else if (type === EventType.ACTION_PRESS && action) {
       await listener.onResponse({ action, notification });
-    } else if (type === EventType.PRESS && notification.occurrenceKey !== lastOpenedKey) {
+    } else if (
+      type === EventType.PRESS &&
+      notification.occurrenceKey !== lastOpenedKey
+    ) {
       lastOpenedKey = notification.occurrenceKey;
       await listener.onResponse({ action: 'open', notification });
     }

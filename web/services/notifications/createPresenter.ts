@@ -40,7 +40,11 @@ export function createPresenter(
     async show(content) {
       const registration = await getWorkerRegistration();
       if (registration) {
-        const options = buildNotificationOptions(content, true, await database.getLabels());
+        const options = buildNotificationOptions(
+          content,
+          true,
+          await database.getLabels(),
+        );
         await registration.showNotification(content.title, options);
       } else {
         showFromPage(content);
@@ -49,8 +53,12 @@ export function createPresenter(
 
     async list() {
       // Safari on iOS has the Notifications API only in a Home Screen app.
-      const registration = 'Notification' in globalThis ? await getWorkerRegistration() : null;
-      return [...pageNotifications, ...((await registration?.getNotifications()) ?? [])];
+      const registration =
+        'Notification' in globalThis ? await getWorkerRegistration() : null;
+      return [
+        ...pageNotifications,
+        ...((await registration?.getNotifications()) ?? []),
+      ];
     },
   };
 }

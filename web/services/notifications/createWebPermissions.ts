@@ -4,7 +4,8 @@ import type {
 } from '../../../src/notify/NotificationPermissions';
 
 export function getNotificationPermission(): PermissionState['notifications'] {
-  const permission = 'Notification' in globalThis ? Notification.permission : 'denied';
+  const permission =
+    'Notification' in globalThis ? Notification.permission : 'denied';
   return permission === 'default' ? 'undetermined' : permission;
 }
 

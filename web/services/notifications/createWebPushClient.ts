@@ -7,11 +7,16 @@ async function subscribeToPush(
   pushManager: PushManager,
   vapidPublicKey: string,
 ): Promise<PushSubscription> {
-  const options = { userVisibleOnly: true, applicationServerKey: vapidPublicKey };
+  const options = {
+    userVisibleOnly: true,
+    applicationServerKey: vapidPublicKey,
+  };
   try {
     return await pushManager.subscribe(options);
   } catch (error) {
-    if (!(error instanceof DOMException && error.name === 'InvalidStateError')) {
+    if (!(
+      error instanceof DOMException && error.name === 'InvalidStateError'
+    )) {
       throw error;
     }
     // The existing subscription was made with a previous server key.
@@ -21,12 +26,18 @@ async function subscribeToPush(
 }
 
 /** The service worker handles payloads, so none reaches the page. */
-export function createWebPushClient(database: NotificationDatabase): PushClient {
+export function createWebPushClient(
+  database: NotificationDatabase,
+): PushClient {
   return {
     async register({ vapidPublicKey }) {
       const pushManager = (await getWorkerRegistration())?.pushManager;
       // Without the permission, subscribing would show the browser's prompt.
-      if (!pushManager || !vapidPublicKey || getNotificationPermission() !== 'granted') {
+      if (
+        !pushManager ||
+        !vapidPublicKey ||
+        getNotificationPermission() !== 'granted'
+      ) {
         return { status: 'unavailable' };
       }
       const subscription = await subscribeToPush(pushManager, vapidPublicKey);
@@ -35,7 +46,10 @@ export function createWebPushClient(database: NotificationDatabase): PushClient 
         return { status: 'unavailable' };
       }
       const { endpoint } = subscription;
-      return { status: 'ready', subscription: { transport: 'webPush', endpoint, p256dh, auth } };
+      return {
+        status: 'ready',
+        subscription: { transport: 'webPush', endpoint, p256dh, auth },
+      };
     },
 
     async unregister() {

@@ -7,7 +7,10 @@ import { createPageTimers } from './createPageTimers';
 import { createPresenter } from './createPresenter';
 import { getNotificationPermission } from './createWebPermissions';
 import type { NotificationDatabase } from './notificationDatabase';
-import { DELIVERY_CHANNEL_NAME, RESPONSE_QUEUED_MESSAGE } from './webNotification';
+import {
+  DELIVERY_CHANNEL_NAME,
+  RESPONSE_QUEUED_MESSAGE,
+} from './webNotification';
 
 /** Every tab runs the timers. The tab or worker that claims a key alerts. */
 export function createWebScheduler(database: NotificationDatabase): Scheduler {
@@ -36,7 +39,9 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
 
   return {
     isPersistent: false,
-    ...createPageTimers(notification => display(notification).catch(console.error)),
+    ...createPageTimers(notification =>
+      display(notification).catch(console.error),
+    ),
     setLabels: labels => database.setLabels(labels),
     display,
 
@@ -46,7 +51,9 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
 
     async removeDisplayed(notificationId) {
       const notifications = await presenter.list();
-      notifications.filter(({ tag }) => tag === notificationId).forEach(entry => entry.close());
+      notifications
+        .filter(({ tag }) => tag === notificationId)
+        .forEach(entry => entry.close());
     },
 
     subscribe(listener) {
@@ -57,12 +64,16 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
       }
 
       currentListener = listener;
-      deliveryChannel.onmessage = event => currentListener?.onDelivered(event.data);
+      deliveryChannel.onmessage = event =>
+        currentListener?.onDelivered(event.data);
       navigator.serviceWorker?.addEventListener('message', handleWorkerMessage);
       dispatchResponses(listener).catch(console.error);
       return () => {
         currentListener = null;
-        navigator.serviceWorker?.removeEventListener('message', handleWorkerMessage);
+        navigator.serviceWorker?.removeEventListener(
+          'message',
+          handleWorkerMessage,
+        );
       };
     },
   };

@@ -8,7 +8,10 @@ import type {
 const CLAIM_RETENTION_MS = 72 * 60 * 60 * 1000;
 
 interface Schema extends DBSchema {
-  claims: { key: string; value: { occurrenceKey: string; claimedAtMs: number } };
+  claims: {
+    key: string;
+    value: { occurrenceKey: string; claimedAtMs: number };
+  };
   responses: { key: number; value: NotificationResponse };
   labels: { key: 'current'; value: SchedulerLabels };
 }
@@ -39,7 +42,10 @@ export function openNotificationDatabase(): NotificationDatabase {
 
   return {
     async claimKey(occurrenceKey) {
-      const { store, done } = (await connection).transaction('claims', 'readwrite');
+      const { store, done } = (await connection).transaction(
+        'claims',
+        'readwrite',
+      );
       const isNew = (await store.count(occurrenceKey)) === 0;
       await store.put({ occurrenceKey, claimedAtMs: Date.now() });
       await done;
@@ -61,8 +67,15 @@ export function openNotificationDatabase(): NotificationDatabase {
     },
 
     async dequeueResponses() {
-      const { store, done } = (await connection).transaction('responses', 'readwrite');
-      const [responses] = await Promise.all([store.getAll(), store.clear(), done]);
+      const { store, done } = (await connection).transaction(
+        'responses',
+        'readwrite',
+      );
+      const [responses] = await Promise.all([
+        store.getAll(),
+        store.clear(),
+        done,
+      ]);
       return responses;
     },
 
@@ -74,7 +87,10 @@ export function openNotificationDatabase(): NotificationDatabase {
 
     async clear() {
       const database = await connection;
-      await Promise.all([database.clear('claims'), database.clear('responses')]);
+      await Promise.all([
+        database.clear('claims'),
+        database.clear('responses'),
+      ]);
     },
   };
 }

@@ -36,7 +36,10 @@ export function buildNotificationOptions(
     requireInteraction: isReminder,
     actions:
       isReminder && labels
-        ? REMINDER_ACTIONS.map(action => ({ action, title: labels.actions[action] }))
+        ? REMINDER_ACTIONS.map(action => ({
+            action,
+            title: labels.actions[action],
+          }))
         : [],
   };
 }

@@ -1,0 +1,37 @@
+import type { Task } from '../services/generated';
+import { addDays, type CalendarDate } from './calendarDate';
+import { compareBySortIndex } from './taskOrder';
+import { isInboxTask, isTodayTask } from './taskRules';
+
+export const PROJECTED_DAY_COUNT = 7;
+
+export interface ProjectedDay {
+  date: CalendarDate;
+  /** In the order of the Today screen, carried-over tasks included. */
+  todayTasks: Task[];
+  inboxCount: number;
+}
+
+/**
+ * Returns what Today and the Inbox hold on `today` and the next six days if nothing is edited.
+ * `tasks` are those that the user is responsible for.
+ */
+export function projectDays(
+  tasks: readonly Task[],
+  today: CalendarDate,
+): ProjectedDay[] {
+  const lastDate = addDays(today, PROJECTED_DAY_COUNT - 1);
+  const inboxCount = tasks.filter(isInboxTask).length;
+  const orderedTasks = tasks
+    .filter(task => isTodayTask(task, lastDate))
+    .sort(compareBySortIndex);
+
+  return Array.from({ length: PROJECTED_DAY_COUNT }, (_, dayIndex) => {
+    const date = addDays(today, dayIndex);
+    return {
+      date,
+      todayTasks: orderedTasks.filter(task => isTodayTask(task, date)),
+      inboxCount,
+    };
+  });
+}

@@ -1,0 +1,71 @@
+import type { TFunction } from 'i18next';
+import { getResponsibleUserId, isOpenTask } from '../domain/taskRules';
+import {
+  createListSelector,
+  selectCurrentUser,
+  selectDeviceId,
+  selectFocusSessions,
+  selectIsOffline,
+  selectPendingMutations,
+  selectProjectById,
+  selectResponsibleTasks,
+  selectTaskById,
+} from '../redux/selectors';
+import type { RootState } from '../redux/store';
+import type { FocusSession, Project, Task, User } from '../services/generated';
+
+interface Environment {
+  t: TFunction;
+  isForeground: boolean;
+  /** The store has every change that the server made before this time. */
+  lastSyncedAtMs: number;
+}
+
+/** The input of the planning and deduplication functions. */
+export interface NotificationState extends Environment {
+  user: User;
+  deviceId: string;
+  isOffline: boolean;
+  /** The open tasks that the user is responsible for: only these alert. */
+  openTasks: readonly Task[];
+  focusSession: FocusSession | undefined;
+  getOpenTask(taskId: string | null): Task | undefined;
+  getProject(projectId: string | null): Project | undefined;
+  hasUnsentEdit(entityId: string): boolean;
+}
+
+export const selectOpenTasks = createListSelector(
+  [selectResponsibleTasks],
+  tasks => tasks.filter(isOpenTask),
+);
+
+/** Returns null unless a user is signed in. */
+export function getNotificationState(
+  state: RootState,
+  environment: Environment,
+): NotificationState | null {
+  const user = selectCurrentUser(state);
+  const deviceId = selectDeviceId(state);
+  if (!user || !deviceId) {
+    return null;
+  }
+  return {
+    ...environment,
+    user,
+    deviceId,
+    isOffline: selectIsOffline(state),
+    openTasks: selectOpenTasks(state),
+    focusSession: selectFocusSessions(state)[0],
+    getOpenTask(taskId) {
+      const task = selectTaskById(state, taskId);
+      return task && isOpenTask(task) && getResponsibleUserId(task) === user.id
+        ? task
+        : undefined;
+    },
+    getProject: projectId => selectProjectById(state, projectId),
+    hasUnsentEdit: entityId =>
+      selectPendingMutations(state).some(
+        mutation => mutation.targetId === entityId,
+      ),
+  };
+}

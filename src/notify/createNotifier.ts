@@ -1,0 +1,95 @@
+import { observeStore } from '../redux/observeStore';
+import {
+  selectCurrentUser,
+  selectDeviceId,
+  selectFocusSessions,
+  selectIsOffline,
+  selectProjectsById,
+  selectSessionStatus,
+  selectToday,
+} from '../redux/selectors';
+import { subscribeToResume } from '../runtime/subscribeToResume';
+import { claimPromptTopic } from './claimPromptTopic';
+import { createEventHandlers } from './createEventHandlers';
+import { selectOpenTasks } from './NotificationState';
+import type { Notifier, NotifierDependencies } from './Notifier';
+import {
+  NotifierStatusStore,
+  type PermissionReason,
+} from './NotifierStatusStore';
+import { planTestReminder } from './planNotifications';
+import { PushRegistrar } from './PushRegistrar';
+import { ReconcileLoop } from './ReconcileLoop';
+import { ScheduleManager } from './ScheduleManager';
+
+/** A timezone change reaches the schedule through the user's `timezone` field. */
+const SCHEDULE_INPUT_SELECTORS = [
+  selectSessionStatus,
+  selectCurrentUser,
+  selectOpenTasks,
+  selectProjectsById,
+  selectFocusSessions,
+  selectToday,
+  selectIsOffline,
+];
+
+export function createNotifier(dependencies: NotifierDependencies): Notifier {
+  const { services, store, i18n, userStorage } = dependencies;
+  const { scheduler, pushClient, notificationPermissions } = services;
+  const status = new NotifierStatusStore();
+  const manager = new ScheduleManager(dependencies, status);
+  const loop = new ReconcileLoop(dependencies, manager);
+  const registrar = new PushRegistrar(dependencies, status);
+  const handlers = createEventHandlers(dependencies, manager, loop);
+  const refreshSchedule = () => loop.refreshSchedule();
+  const registerDevice = () => registrar.registerDevice();
+
+  async function showPrompt(reason: PermissionReason): Promise<void> {
+    const promptTopic = await claimPromptTopic(
+      reason,
+      await notificationPermissions.getState(),
+      userStorage,
+    );
+    if (promptTopic) {
+      status.updateStatus({ promptTopic });
+    }
+  }
+
+  i18n.on('languageChanged', refreshSchedule);
+  const stopFunctions = [
+    () => i18n.off('languageChanged', refreshSchedule),
+    () => loop.stop(),
+    ...SCHEDULE_INPUT_SELECTORS.map(selector =>
+      observeStore<unknown>(store, selector, refreshSchedule),
+    ),
+    observeStore(store, selectDeviceId, registerDevice),
+    subscribeToResume(services, refreshSchedule),
+    subscribeToResume(services, () => registrar.retryUnlessReady()),
+    scheduler.subscribe(handlers),
+    pushClient.subscribe({
+      onPayload: handlers.onPayload,
+      onRegistrationChanged: registerDevice,
+    }),
+  ];
+  dependencies.setDeviceReportProvider(() => loop.getDeviceReport());
+  refreshSchedule();
+  registerDevice();
+
+  return {
+    status,
+    handleResponse: handlers.onResponse,
+    promptAtFirstNeed(reason) {
+      showPrompt(reason).catch(error =>
+        services.logError('Checking notification permissions failed', error),
+      );
+    },
+    async requestPermission() {
+      await notificationPermissions.requestNotifications();
+      registerDevice();
+      refreshSchedule();
+    },
+    scheduleTestReminder: () =>
+      scheduler.schedule(planTestReminder(i18n.t, services.clock.now())),
+    stop: () => stopFunctions.forEach(stop => stop()),
+  };
+}

@@ -1,0 +1,35 @@
+import { addDeliveredKeys, isDelivered, type DeliveryLog } from './DeliveryLog';
+import { isSuperseded } from './isApplicable';
+import { canNotify } from './NotificationPermissions';
+import {
+  presentNotification,
+  type ReconcileContext,
+} from './reconcileSchedule';
+import type { NotificationContent } from './Scheduler';
+
+/** Shows a pushed alert unless this device has delivered its occurrence key. */
+export async function receiveAlert(
+  context: ReconcileContext,
+  alert: NotificationContent,
+): Promise<DeliveryLog> {
+  const { services, state, system } = context;
+  const { log, permissions, scheduledByKey, nowMs } = system;
+  const canPresent = canNotify(permissions) || state.isForeground;
+  if (
+    !canPresent ||
+    isDelivered(log, alert) ||
+    isSuperseded(alert, state, system)
+  ) {
+    return log;
+  }
+
+  if (scheduledByKey.has(alert.occurrenceKey)) {
+    await services.scheduler.cancelScheduled(alert.notificationId);
+  }
+  // The local copy can fire before its cancellation takes effect.
+  const displayed = await services.scheduler.listDisplayed();
+  if (!displayed.some(entry => entry.occurrenceKey === alert.occurrenceKey)) {
+    await presentNotification(context, alert);
+  }
+  return addDeliveredKeys(log, [alert.occurrenceKey], nowMs);
+}
