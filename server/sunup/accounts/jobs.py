@@ -1,3 +1,3 @@
-from sunup.jobs.definition import JobDefinition
+from sunup.identities.jobs import IDENTITY_JOBS
 
-ACCOUNT_JOBS: tuple[JobDefinition, ...] = ()
+ACCOUNT_JOBS = IDENTITY_JOBS
