@@ -55,6 +55,10 @@ export default defineConfig(
     linterOptions: { noInlineConfig: true },
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/no-unused-vars': [

@@ -1,0 +1,11 @@
+import { NativeModules } from 'react-native';
+import { createPhoneServices } from '../src/native/createPhoneServices';
+import { registerApp } from '../src/native/registerApp';
+
+const API_PORT = 8000;
+
+// The API runs on the machine that serves this bundle.
+const { scriptURL } = NativeModules.SourceCode.getConstants();
+const apiUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`;
+
+registerApp(createPhoneServices(apiUrl));

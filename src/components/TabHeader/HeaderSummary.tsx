@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../Text/Text';
+import { useStyles } from './TabHeader.styles';
+
+type Props = { title: string; detail?: string | null };
+
+/** The two lines of text in a tinted header's summary row. */
+export function HeaderSummary({ title, detail }: Props): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.summaryTexts}>
+      <Text variant="subheading" color="onPrimaryContainer">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="onPrimaryContainer">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

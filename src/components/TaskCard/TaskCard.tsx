@@ -1,0 +1,53 @@
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SelectedTaskIdContext, useOpenTask } from '../../hooks/useOpenTask';
+import type { Task } from '../../services/generated';
+import { Text } from '../Text/Text';
+import { Touchable, type TouchableProps } from '../Touchable/Touchable';
+import { useStyles } from './TaskCard.styles';
+import { TaskMeta, type TaskMetaOptions } from './TaskMeta';
+
+type Props = Omit<TouchableProps, 'children'> & {
+  task: Task;
+  /** A checkbox or an icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  meta?: TaskMetaOptions;
+};
+
+/** Pressing the text opens Task detail. Other touchable props, such as accessibility actions, go there too. */
+export function TaskCard({
+  task,
+  leading,
+  trailing,
+  meta,
+  style,
+  ...touchableProps
+}: Props): ReactNode {
+  const styles = useStyles();
+  const openTask = useOpenTask();
+  const isSelected = useContext(SelectedTaskIdContext) === task.id;
+  const isDone = task.status === 'done';
+
+  return (
+    <View style={[styles.card, isSelected && styles.selected, style]}>
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <Touchable
+        onPress={() => openTask(task.id)}
+        style={[styles.body, Boolean(leading) && styles.bodyAfterLeading]}
+        {...touchableProps}
+      >
+        <Text
+          variant="item"
+          color={isDone ? 'onSurfaceVariant' : 'onSurface'}
+          numberOfLines={3}
+          style={isDone && styles.doneTitle}
+        >
+          {task.title}
+        </Text>
+        <TaskMeta task={task} {...meta} />
+      </Touchable>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}

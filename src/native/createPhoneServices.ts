@@ -1,0 +1,12 @@
+import type { PlatformServices } from '../services/PlatformServices';
+import { createCaptureServices } from './createCaptureServices';
+import { createCoreServices } from './createCoreServices';
+import { createUiServices } from './createUiServices';
+
+export function createPhoneServices(apiUrl: string): PlatformServices {
+  return {
+    ...createCoreServices(apiUrl),
+    ...createUiServices(),
+    ...createCaptureServices(),
+  };
+}

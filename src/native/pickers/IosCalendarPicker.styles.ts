@@ -1,0 +1,7 @@
+import { createStyles, radius, spacing } from '../../theme';
+
+export const useStyles = createStyles(({ surfaces }) => ({
+  card: { ...surfaces.card, borderRadius: radius.group },
+  picker: { alignSelf: 'center', maxWidth: '100%' },
+  button: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+}));

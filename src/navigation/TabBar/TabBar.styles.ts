@@ -1,0 +1,50 @@
+import { createStyles, radius, sizes, spacing } from '../../theme';
+
+const BADGE_SIZE = 18;
+
+export const useStyles = createStyles(({ colors, surfaces }) => ({
+  positioner: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    ...surfaces.floating,
+    width: '100%',
+    maxWidth: sizes.content - 2 * spacing.lg,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: spacing.xs + spacing.xxs,
+    borderRadius: radius.pill,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  selectedTab: { backgroundColor: colors.primaryContainer },
+  badgePositioner: {
+    position: 'absolute',
+    top: -spacing.sm,
+    left: sizes.iconSmall,
+    width: sizes.touchTarget,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  badge: {
+    minWidth: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));

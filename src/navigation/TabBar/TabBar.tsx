@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { selectInboxCount } from '../../redux/selectors';
+import { TABS } from '../tabs';
+import { useStyles } from './TabBar.styles';
+import { TabButton } from './TabButton';
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const inboxCount = useAppSelector(selectInboxCount);
+  const selectedName = state.routes[state.index]?.name;
+
+  const selectTab = (name: string) => {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(route => route.name === name)?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  };
+
+  return (
+    <View style={[styles.positioner, { bottom: insets.bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ name, labelKey, icon }) => (
+          <TabButton
+            key={name}
+            icon={icon}
+            label={t(labelKey)}
+            badgeCount={
+              name === 'Inbox' && selectedName !== 'Inbox' ? inboxCount : 0
+            }
+            isSelected={name === selectedName}
+            onPress={() => selectTab(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

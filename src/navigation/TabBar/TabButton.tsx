@@ -1,0 +1,70 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon/Icon';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { useStyles } from './TabBar.styles';
+
+const MAX_BADGE_COUNT = 99;
+
+type Props = {
+  icon: LucideIcon;
+  label: string;
+  badgeCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+/** The bar has a fixed height, so the label does not scale; iOS shows it enlarged on a long press. */
+export function TabButton({
+  icon,
+  label,
+  badgeCount,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0
+          ? t('common.labelWithCount', { label, count: badgeCount })
+          : label
+      }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <View>
+        <Icon icon={icon} color={color} />
+        {badgeCount > 0 && (
+          <View style={styles.badgePositioner}>
+            <View style={styles.badge}>
+              <Text variant="tab" color="onPrimary" allowFontScaling={false}>
+                {badgeCount > MAX_BADGE_COUNT
+                  ? `${MAX_BADGE_COUNT}+`
+                  : badgeCount}
+              </Text>
+            </View>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,7 @@
+import type { SignedInParamList } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends SignedInParamList {}
+  }
+}

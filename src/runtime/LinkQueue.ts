@@ -1,0 +1,37 @@
+type Listener = (path: string) => void;
+
+const APP_URL_PREFIX = /^(sunup:\/\/|https:\/\/[^/]+\/)/;
+
+/** Holds the latest link until the signed-in navigator is there to open it. */
+export class LinkQueue {
+  private pendingPath: string | null = null;
+  private listener: Listener | null = null;
+
+  /** `path` has no leading slash, as in `tasks/<id>`. */
+  openPath(path: string): void {
+    if (this.listener) {
+      this.listener(path);
+    } else {
+      this.pendingPath = path;
+    }
+  }
+
+  /** Ignores the URLs of other schemes, such as an identity provider's redirect. */
+  openUrl(url: string): void {
+    if (APP_URL_PREFIX.test(url)) {
+      this.openPath(url.replace(APP_URL_PREFIX, ''));
+    }
+  }
+
+  subscribe(listener: Listener): () => void {
+    const { pendingPath } = this;
+    this.listener = listener;
+    this.pendingPath = null;
+    if (pendingPath !== null) {
+      listener(pendingPath);
+    }
+    return () => {
+      this.listener = null;
+    };
+  }
+}

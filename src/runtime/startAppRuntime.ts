@@ -1,0 +1,35 @@
+import { applyDeviceLanguage, createI18n } from '../i18n/createI18n';
+import { observeStore } from '../redux/observeStore';
+import { selectUserId } from '../redux/selectors';
+import type { PlatformServices } from '../services/PlatformServices';
+import type { AppRuntime } from './AppRuntime';
+import { createCoreRuntime } from './createCoreRuntime';
+import { LinkQueue } from './LinkQueue';
+
+/** Starts the store, sync and every observer that must also run without a screen. */
+export function startAppRuntime(services: PlatformServices): AppRuntime {
+  const core = createCoreRuntime(services);
+  const i18n = createI18n(services.deviceLocale);
+  const links = new LinkQueue();
+
+  const stopFunctions = [
+    services.subscribeToLinks(url => links.openUrl(url)),
+    services.appState.subscribe(() =>
+      applyDeviceLanguage(i18n, services.deviceLocale),
+    ),
+    observeStore(core.store, selectUserId, (_userId, previousUserId) => {
+      if (previousUserId) {
+        services.resetLocation();
+      }
+    }),
+    core.stop,
+  ];
+
+  return {
+    ...core,
+    services,
+    i18n,
+    links,
+    stop: () => stopFunctions.forEach(stop => stop()),
+  };
+}

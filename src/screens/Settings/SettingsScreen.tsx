@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { StackHeader } from '../../components/StackHeader/StackHeader';
+
+export function SettingsScreen(): ReactNode {
+  return <StackHeader />;
+}

@@ -1,0 +1,19 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { startAppRuntime } from '../src/runtime/startAppRuntime';
+import type { PlatformServices } from '../src/services/PlatformServices';
+import './global.css';
+
+export function mountApp(services: PlatformServices): void {
+  const container = document.getElementById('root');
+  if (!container) {
+    throw new Error('index.html has no element with id "root"');
+  }
+  const runtime = startAppRuntime(services);
+  const setDocumentLanguage = (language: string) => {
+    document.documentElement.lang = language;
+  };
+  setDocumentLanguage(runtime.i18n.language);
+  runtime.i18n.on('languageChanged', setDocumentLanguage);
+  createRoot(container).render(<App runtime={runtime} />);
+}

@@ -1,0 +1,48 @@
+import type { UiServices } from '../../src/services/UiServices';
+import { MonthCalendar } from '../pickers/MonthCalendar';
+import { InputDateTimeRow } from '../pickers/InputDateTimeRow';
+
+function subscribeToKeys(listener: (key: string) => boolean): () => void {
+  const handleKeyDown = (event: KeyboardEvent) => {
+    const { target, key } = event;
+    if (
+      event.ctrlKey ||
+      event.metaKey ||
+      event.altKey ||
+      event.isComposing ||
+      document.querySelector('[aria-modal="true"]')
+    ) {
+      return;
+    }
+    if (
+      target instanceof HTMLInputElement ||
+      target instanceof HTMLTextAreaElement
+    ) {
+      if (key === 'Escape') {
+        target.blur();
+      }
+    } else if (!event.repeat && listener(key)) {
+      event.preventDefault();
+      event.stopImmediatePropagation();
+    }
+  };
+  // react-native-web's TextInput stops key events from bubbling, so listen in the capture phase.
+  document.addEventListener('keydown', handleKeyDown, true);
+  return () => document.removeEventListener('keydown', handleKeyDown, true);
+}
+
+export function createUiServices(): UiServices {
+  return {
+    CalendarPicker: MonthCalendar,
+    DateTimeRow: InputDateTimeRow,
+    // Browsers offer only a motor vibration, which is too coarse for interface feedback.
+    playHaptic: () => {},
+    copyText: text => navigator.clipboard.writeText(text),
+    setColorScheme: scheme => {
+      document.documentElement.style.colorScheme = scheme ?? '';
+    },
+    subscribeToLinks: () => () => {},
+    resetLocation: () => history.replaceState(null, '', '/'),
+    subscribeToKeys,
+  };
+}

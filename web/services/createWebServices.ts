@@ -1,0 +1,12 @@
+import type { PlatformServices } from '../../src/services/PlatformServices';
+import { createCaptureServices } from './createCaptureServices';
+import { createCoreServices } from './createCoreServices';
+import { createUiServices } from './createUiServices';
+
+export function createWebServices(apiUrl: string): PlatformServices {
+  return {
+    ...createCoreServices(apiUrl),
+    ...createUiServices(),
+    ...createCaptureServices(),
+  };
+}
