@@ -1,5 +1,5 @@
 import { defineConfig, loadEnv } from 'vite';
-import { createViteConfig } from './scripts/vite/createViteConfig.ts';
+import { createViteConfig } from './scripts/vite/createViteConfig.mts';
 
 export default defineConfig(({ mode }) => {
   const apiUrl = loadEnv(mode, import.meta.dirname).VITE_API_URL;

@@ -1,5 +1,5 @@
 import which from 'which';
-import { getPorts } from '../../scripts/getPorts';
+import { getPorts } from '../../scripts/getPorts.mts';
 
 /** Keeps the test stack off the ports of a running `npm run dev`. */
 export const PORT_OFFSET = 10_000 + Number(process.env.PORT_OFFSET ?? 0);

@@ -2,8 +2,8 @@ import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import type { UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { createSecurityPolicyPlugin } from './createSecurityPolicyPlugin.ts';
-import { createWorkletsPlugin } from './createWorkletsPlugin.ts';
+import { createSecurityPolicyPlugin } from './createSecurityPolicyPlugin.mts';
+import { createWorkletsPlugin } from './createWorkletsPlugin.mts';
 
 // The `.web` extensions select the browser builds of libraries; the app has no such file.
 const extensions = [

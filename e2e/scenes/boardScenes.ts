@@ -1,0 +1,3 @@
+import type { Scenes } from './Scene';
+
+export const boardScenes: Scenes = {};
