@@ -25,6 +25,10 @@ export class Database {
     entities.focusSessions?.forEach(row => this.focusSessions.set(row.id, row));
   }
 
+  hasEntity(id: string): boolean {
+    return [this.tasks, this.projects, this.tags].some(table => table.has(id));
+  }
+
   isMember(projectId: string | null, userId: string): boolean {
     const members = this.projects.get(projectId ?? '')?.members ?? [];
     return members.some(member => member.userId === userId);

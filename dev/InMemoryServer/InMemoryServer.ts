@@ -4,6 +4,7 @@ import { Emitter } from '../../src/services/Emitter';
 import type { SessionResponse, User } from '../../src/services/generated';
 import { addAuthRoutes } from './authRoutes';
 import { Database, type SeedEntities } from './Database';
+import { addDeviceRoutes } from './deviceRoutes';
 import {
   buildErrorResponse,
   type HttpRequest,
@@ -41,6 +42,7 @@ export class InMemoryServer {
   ) {
     this.sync = new SyncService(this.database, clock);
     addAuthRoutes(this);
+    addDeviceRoutes(this);
     addSyncRoutes(this);
   }
 

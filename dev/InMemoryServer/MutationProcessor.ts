@@ -10,7 +10,7 @@ import type { TypedMutation } from '../../src/domain/mutation';
 import { resolveAliases } from '../../src/domain/resolveAliases';
 import { isSharedProject } from '../../src/domain/taskRules';
 import type { Clock } from '../../src/services/CoreServices';
-import type { MutationResult, Task, User } from '../../src/services/generated';
+import type { MutationResult, User } from '../../src/services/generated';
 import type { Database } from './Database';
 import { findNameConflict, findRejection } from './findRejection';
 
@@ -45,17 +45,22 @@ export class MutationProcessor {
     mutation: TypedMutation,
     actor: User,
   ): Partial<MutationResult> {
-    const errorCode = findRejection(this.database, mutation, actor.id);
+    // Only a delete still targets an alias after `resolveAliases`.
+    const errorCode =
+      mutation.targetId in this.canonicalIds
+        ? 'forbidden'
+        : findRejection(this.database, mutation, actor.id);
     if (errorCode) {
       return { status: 'rejected', errorCode };
     }
     const duplicate = findNameConflict(this.database, mutation, actor.id);
     if (!duplicate) {
       this.writeMutation(this.removeOutdatedFields(mutation), actor);
+      this.enforceMembership(mutation);
       return {};
     }
     if (isSharedProject(this.database.projects.get(duplicate.id))) {
-      const fields = { name: `${duplicate.name} (2)` };
+      const fields = { name: `${duplicate.name} 2` };
       return this.executeMutation(
         { ...mutation, type: 'project.create', fields },
         actor,
@@ -84,7 +89,7 @@ export class MutationProcessor {
   private writeMutation(mutation: TypedMutation, actor: User): void {
     const { tasks, projects, tags, focusSessions, users } = this.database;
 
-    function writeRow<Row extends { updatedAt: string }>(
+    function writeRow<Row>(
       table: Map<string, Row>,
       applyMutation: (
         row: Row | undefined,
@@ -92,15 +97,11 @@ export class MutationProcessor {
         actor: User,
       ) => Row | undefined,
     ): void {
-      const previousRow = table.get(mutation.targetId);
-      const row = applyMutation(previousRow, mutation, actor);
-      if (!row) {
-        table.delete(mutation.targetId);
-      } else if (previousRow && previousRow.updatedAt > row.updatedAt) {
-        const { updatedAt } = previousRow;
-        table.set(mutation.targetId, { ...row, updatedAt });
-      } else {
+      const row = applyMutation(table.get(mutation.targetId), mutation, actor);
+      if (row) {
         table.set(mutation.targetId, row);
+      } else {
+        table.delete(mutation.targetId);
       }
     }
 
@@ -109,21 +110,33 @@ export class MutationProcessor {
     writeRow(tags, applyTagMutation);
     writeRow(focusSessions, applyFocusSessionMutation);
     users.set(actor.id, applyUserMutation(actor, mutation));
-
-    const affectedTasks =
-      mutation.type === 'project.delete'
-        ? [...tasks.values()]
-        : [tasks.get(mutation.targetId)];
-    affectedTasks.forEach(task => task && this.enforceMembership(task));
   }
 
-  private enforceMembership(task: Task): void {
+  /** A task's owner and its assignee are members of its project. */
+  private enforceMembership({ type, targetId }: TypedMutation): void {
     const { database } = this;
-    const { id, projectId, ownerId, assigneeId } = task;
-    if (projectId !== null && !database.isMember(projectId, ownerId)) {
-      database.tasks.set(id, detachFromProject(task));
-    } else if (assigneeId && !database.isMember(projectId, assigneeId)) {
-      database.tasks.set(id, { ...task, assigneeId: null, assignedById: null });
+    const taskIds =
+      type === 'project.delete' ? database.tasks.keys() : [targetId];
+    for (const id of taskIds) {
+      const task = database.tasks.get(id);
+      if (task?.projectId && !database.isMember(task.projectId, task.ownerId)) {
+        database.tasks.set(id, {
+          ...detachFromProject(task),
+          ...(type === 'task.create' && {
+            status: 'inbox',
+            scheduledDate: null,
+          }),
+        });
+      } else if (
+        task?.assigneeId &&
+        !database.isMember(task.projectId, task.assigneeId)
+      ) {
+        database.tasks.set(id, {
+          ...task,
+          assigneeId: null,
+          assignedById: null,
+        });
+      }
     }
   }
 }

@@ -57,10 +57,11 @@ export function addAuthRoutes(server: InMemoryServer): void {
 
   server.addPublicRoute<VerifyRequest>('POST', '/auth/verify', ({ body }) => {
     const email = normalizeEmail(body.email);
-    if ((expiryTimesByEmail.get(email) ?? 0) <= server.clock.now()) {
+    const expiryTimeMs = expiryTimesByEmail.get(email);
+    if (expiryTimeMs !== undefined && expiryTimeMs <= server.clock.now()) {
       return buildErrorResponse(400, 'codeExpired');
     }
-    if (body.code !== SIGN_IN_CODE) {
+    if (expiryTimeMs === undefined || body.code !== SIGN_IN_CODE) {
       return buildErrorResponse(400, 'wrongCode');
     }
     expiryTimesByEmail.delete(email);

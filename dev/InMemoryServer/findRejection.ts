@@ -8,20 +8,20 @@ import { validateName, validateTaskText } from '../../src/domain/validation';
 import type { Project, Tag } from '../../src/services/generated';
 import type { Database } from './Database';
 
-function hasInvalidFields({ type, fields }: TypedMutation): boolean {
+function validateFields({ type, fields }: TypedMutation): string | null {
   switch (type) {
     case 'task.create':
-      return !fields.title || validateTaskText(fields) !== null;
+      return fields.title ? validateTaskText(fields) : 'titleRequired';
     case 'task.update':
-      return validateTaskText(fields) !== null;
+      return validateTaskText(fields);
     case 'project.create':
     case 'project.update':
-      return validateName('projectName', fields.name ?? '') !== null;
+      return validateName('projectName', fields.name ?? '');
     case 'tag.create':
     case 'tag.update':
-      return validateName('tagName', fields.name ?? '') !== null;
+      return validateName('tagName', fields.name ?? '');
     default:
-      return false;
+      return null;
   }
 }
 
@@ -65,10 +65,15 @@ export function findRejection(
   userId: string,
 ): string | null {
   const { type, targetId } = mutation;
-  if (hasInvalidFields(mutation)) {
-    return 'invalidRequest';
+  const validationError = validateFields(mutation);
+  if (validationError) {
+    return validationError.endsWith('TooLong')
+      ? 'textTooLong'
+      : 'invalidRequest';
   }
-  if (type.endsWith('.create')) {
+  const isRepeatedDelete =
+    type.endsWith('.delete') && !database.hasEntity(targetId);
+  if (type.endsWith('.create') || isRepeatedDelete) {
     return null;
   }
   if (type.startsWith('task.')) {

@@ -11,6 +11,16 @@ import type {
 } from '../services/generated';
 import type { TypedMutation } from './mutation';
 
+/** The entity's `updatedAt` never decreases, because the next edit must exceed it. */
+function setFields<Entity extends { updatedAt: string }>(
+  entity: Entity,
+  fields: Partial<NoInfer<Entity>>,
+  updatedAt: string,
+): Entity {
+  const latest = updatedAt > entity.updatedAt ? updatedAt : entity.updatedAt;
+  return { ...entity, ...fields, updatedAt: latest };
+}
+
 /** Sets `fields` and the fields that the server derives from them. */
 function setTaskFields(
   task: Task,
@@ -18,7 +28,7 @@ function setTaskFields(
   updatedAt: string,
   actorId: string,
 ): Task {
-  const updatedTask = { ...task, ...fields, updatedAt };
+  const updatedTask = setFields(task, fields, updatedAt);
   if (fields.status !== undefined) {
     updatedTask.completedAt = fields.status === 'done' ? updatedAt : null;
     updatedTask.droppedAt = fields.status === 'dropped' ? updatedAt : null;
@@ -100,7 +110,7 @@ export function applyProjectMutation(
       return project ?? createdProject;
     }
     case 'project.update':
-      return project && { ...project, ...fields, updatedAt };
+      return project && setFields(project, fields, updatedAt);
     case 'project.delete':
       return undefined;
     default:
@@ -117,7 +127,7 @@ export function applyTagMutation(
     case 'tag.create':
       return tag ?? { id: targetId, ownerId: actor.id, ...fields, updatedAt };
     case 'tag.update':
-      return tag && { ...tag, ...fields, updatedAt };
+      return tag && setFields(tag, fields, updatedAt);
     case 'tag.delete':
       return undefined;
     default:
@@ -136,7 +146,7 @@ export function applyFocusSessionMutation(
         session ?? { id: targetId, userId: actor.id, ...fields, updatedAt }
       );
     case 'focusSession.update':
-      return session && { ...session, ...fields, updatedAt };
+      return session && setFields(session, fields, updatedAt);
     default:
       return session;
   }
@@ -146,5 +156,5 @@ export function applyUserMutation(
   user: User,
   { type, fields, updatedAt }: TypedMutation,
 ): User {
-  return type === 'user.update' ? { ...user, ...fields, updatedAt } : user;
+  return type === 'user.update' ? setFields(user, fields, updatedAt) : user;
 }

@@ -50,7 +50,7 @@ export class SessionManager {
     const { services } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const stored = { deviceId: services.createId(), user };
-      await this.session?.flushWrites();
+      await this.session?.finishWrites();
       await this.runWithStorageLock(() =>
         writeSession(services, stored, token),
       );
@@ -84,12 +84,12 @@ export class SessionManager {
     onClosed?: (session: UserSession) => Promise<void>,
   ): Promise<void> {
     const { services } = this.dependencies;
+    const { session } = this;
     return this.mutex.runExclusive(async () => {
-      const { session } = this;
-      if (!session) {
+      if (!session || session !== this.session) {
         return;
       }
-      await session.flushWrites();
+      await session.finishWrites();
       this.closeSession();
       await this.runWithStorageLock(async () => {
         const stored = await readSession(services);

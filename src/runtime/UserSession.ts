@@ -1,16 +1,11 @@
-import type { Draft, DraftStore } from '../redux/DraftStore';
+import type { DraftStore } from '../redux/DraftStore';
 import { observeStore } from '../redux/observeStore';
 import { selectRejections, selectUnsentCount } from '../redux/selectors';
 import { entitiesReset } from '../redux/slices/entitiesSlice';
 import { offlineChanged } from '../redux/slices/syncSlice';
 import type { AppStore } from '../redux/store';
 import type { ApiClient } from '../services/api/createApiClient';
-import type {
-  CoreServices,
-  ItemStorage,
-  Unsubscribe,
-} from '../services/CoreServices';
-import { Mutex } from '../services/Mutex';
+import type { CoreServices, Unsubscribe } from '../services/CoreServices';
 import { createSessionStore } from '../sync/createSessionStore';
 import {
   DeviceReporter,
@@ -18,14 +13,13 @@ import {
 } from '../sync/DeviceReporter';
 import { LiveUpdates } from '../sync/LiveUpdates';
 import { runSyncCycle } from '../sync/runSyncCycle';
-import {
-  getUserNamespaces,
-  type UserNamespaces,
-} from '../sync/storage/namespaces';
+import { getUserNamespaces } from '../sync/storage/namespaces';
+import { OrderedStorage } from '../sync/storage/OrderedStorage';
 import type { StoredSession } from '../sync/storage/sessionStorage';
 import { syncDeviceLocale } from '../sync/syncDeviceLocale';
 import { SyncLoop } from '../sync/SyncLoop';
 import { SyncPersistence } from '../sync/SyncPersistence';
+import { DraftPersistence } from './DraftPersistence';
 import { subscribeToResume } from './subscribeToResume';
 
 export interface SessionDependencies {
@@ -40,23 +34,11 @@ export interface SessionDependencies {
 export class UserSession {
   readonly persistence: SyncPersistence;
   readonly syncLoop: SyncLoop;
+  readonly userStorage: OrderedStorage;
   private readonly liveUpdates: LiveUpdates;
-  private readonly namespaces: UserNamespaces;
+  private readonly draftPersistence: DraftPersistence;
   private readonly abortController = new AbortController();
-  /** Orders the reads and writes of drafts and observers. */
-  private readonly mutex = new Mutex();
   private subscriptions: Unsubscribe[] = [];
-
-  readonly userStorage: ItemStorage = {
-    getItem: key =>
-      this.mutex.runExclusive(() => this.namespaces.observers.getItem(key)),
-    setItem: (key, value) =>
-      this.mutex.runExclusive(() =>
-        this.namespaces.observers.setItem(key, value),
-      ),
-    removeItem: key =>
-      this.mutex.runExclusive(() => this.namespaces.observers.removeItem(key)),
-  };
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -74,8 +56,13 @@ export class UserSession {
       persistence: new SyncPersistence(services, store, stored),
       deviceReporter: new DeviceReporter(getDeviceReport, services.logError),
     };
+    const namespaces = getUserNamespaces(services.storage, stored.user.id);
     this.persistence = context.persistence;
-    this.namespaces = getUserNamespaces(services.storage, stored.user.id);
+    this.userStorage = new OrderedStorage(namespaces.observers);
+    this.draftPersistence = new DraftPersistence(
+      namespaces.drafts,
+      this.persistence,
+    );
     this.syncLoop = new SyncLoop(services.clock, () =>
       runSyncCycle(context).catch(error => {
         this.logError(error);
@@ -90,8 +77,7 @@ export class UserSession {
   async loadUserData(): Promise<void> {
     const { store, drafts } = this.dependencies;
     store.dispatch(entitiesReset(this.stored.user));
-    const draftKeys = await this.namespaces.drafts.getAllKeys();
-    drafts.replaceAll(await this.namespaces.drafts.getMany(draftKeys));
+    await this.draftPersistence.loadDrafts(drafts);
     await this.persistence.loadChanges();
   }
 
@@ -111,7 +97,9 @@ export class UserSession {
         }
       }),
       observeStore(store, selectRejections, saveQueue),
-      drafts.subscribe(draft => this.saveDraft(draft).catch(this.logError)),
+      drafts.subscribe(draft =>
+        this.draftPersistence.saveDraft(draft).catch(this.logError),
+      ),
       services.network.subscribe(showDisconnection),
       subscribeToResume(services, () => this.resume()),
     ];
@@ -125,9 +113,11 @@ export class UserSession {
     }
   }
 
-  /** Resolves when the writes that were requested before this call have finished. */
-  async flushWrites(): Promise<void> {
-    await this.mutex.runExclusive(() => this.persistence.saveQueue());
+  /** Call before `stop`, so that no edit is lost and no write follows the clearing of storage. */
+  async finishWrites(): Promise<void> {
+    await this.userStorage.close();
+    await this.draftPersistence.waitUntilIdle();
+    await this.persistence.saveQueue();
   }
 
   stop(): void {
@@ -144,17 +134,6 @@ export class UserSession {
     );
     this.liveUpdates.connect();
     this.syncLoop.syncNow();
-  }
-
-  private saveDraft({ key, text }: Draft): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      if (text !== '') {
-        await this.namespaces.drafts.setItem(key, text);
-      } else if (await this.persistence.saveQueue()) {
-        // A submitted draft is removed only after the task made from it is stored.
-        await this.namespaces.drafts.removeItem(key);
-      }
-    });
   }
 
   /** Operations in progress when the session stops are expected to fail. */

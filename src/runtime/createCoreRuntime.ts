@@ -27,8 +27,10 @@ export function createCoreRuntime(services: CoreServices): CoreRuntime {
   let deviceReportProvider: DeviceReportProvider = async () => null;
   const logStorageError = (error: unknown) =>
     services.logError('Writing to storage failed', error);
-  const syncNow = async () =>
-    (await sessions.getSession()?.syncLoop.syncNow()) ?? false;
+  async function syncNow(): Promise<boolean> {
+    await loader.firstAttempt;
+    return sessions.getSession()?.syncLoop.syncNow() ?? false;
+  }
 
   const drafts = new DraftStore();
   const apiClient = createApiClient(services, {

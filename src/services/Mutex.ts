@@ -7,4 +7,9 @@ export class Mutex {
     this.lastOperation = result;
     return result;
   }
+
+  /** Resolves when the operations requested so far have settled. */
+  waitUntilIdle(): Promise<void> {
+    return this.runExclusive(async () => {});
+  }
 }

@@ -4,9 +4,9 @@ import type { DeviceReport } from '../services/generated';
 /** Awaited inside a sync cycle, so it must not wait for one. */
 export type DeviceReportProvider = () => Promise<DeviceReport | null>;
 
-/** Tracks which device report the server has accepted. */
+/** Tracks which device report the server has received. */
 export class DeviceReporter {
-  private acceptedReportJson: string | null = null;
+  private sentReportJson: string | null = null;
 
   constructor(
     private readonly getReport: DeviceReportProvider,
@@ -17,11 +17,11 @@ export class DeviceReporter {
   async getUnsentReport(): Promise<DeviceReport | null> {
     try {
       const report = await this.getReport();
-      if (JSON.stringify(report) === this.acceptedReportJson) {
+      if (JSON.stringify(report) === this.sentReportJson) {
         return null;
       }
       // If the response is lost, the server may hold either report.
-      this.acceptedReportJson = null;
+      this.sentReportJson = null;
       return report;
     } catch (error) {
       this.logError('The device report provider failed', error);
@@ -29,7 +29,7 @@ export class DeviceReporter {
     }
   }
 
-  markAccepted(report: DeviceReport): void {
-    this.acceptedReportJson = JSON.stringify(report);
+  markSent(report: DeviceReport): void {
+    this.sentReportJson = JSON.stringify(report);
   }
 }

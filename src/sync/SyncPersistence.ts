@@ -49,7 +49,7 @@ export class SyncPersistence {
 
   /** Updates the store with what an earlier run or another tab has stored. */
   loadChanges(): Promise<void> {
-    return this.runWithStoredSession(async () => {
+    return this.runIfSessionIsStored(async () => {
       const confirmedState = await this.confirmed.loadChangedState();
       if (confirmedState) {
         this.store.dispatch(confirmedStateReplaced(confirmedState));
@@ -62,7 +62,7 @@ export class SyncPersistence {
   /** Resolves with whether the write succeeded. A failure is shown to the user. */
   saveConfirmedState(): Promise<boolean> {
     return this.awaitWrites([
-      this.runWithStoredSession(() =>
+      this.runIfSessionIsStored(() =>
         this.confirmed.saveState(selectConfirmedState(this.store.getState())),
       ),
     ]);
@@ -77,7 +77,9 @@ export class SyncPersistence {
   }
 
   /** Each of `writes` resolves with whether it changed storage. */
-  private async awaitWrites(writes: Promise<boolean>[]): Promise<boolean> {
+  private async awaitWrites(
+    writes: Promise<boolean | undefined>[],
+  ): Promise<boolean> {
     try {
       if ((await Promise.all(writes)).includes(true)) {
         this.services.tabs.broadcastStorageChange();
@@ -102,17 +104,14 @@ export class SyncPersistence {
     this.store.dispatch(storageFailuresAdded(failures));
   }
 
-  /** Rejects if another tab has signed out, so that cleared data is not written again. */
-  private runWithStoredSession<Result>(
+  /** Skips `operation` if another tab has signed out, so that cleared data is not written again. */
+  private runIfSessionIsStored<Result>(
     operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const { deviceId } = this.session;
+  ): Promise<Result | undefined> {
     return this.services.tabs.runExclusive(STORAGE_LOCK_NAME, async () => {
       const storedSession = await readSession(this.services);
-      if (storedSession?.deviceId !== deviceId) {
-        throw new Error(`The session of device ${deviceId} is not stored`);
-      }
-      return operation();
+      const isStored = storedSession?.deviceId === this.session.deviceId;
+      return isStored ? operation() : undefined;
     });
   }
 }

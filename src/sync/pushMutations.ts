@@ -5,12 +5,13 @@ import {
 } from '../redux/selectors';
 import { confirmedStateReplaced } from '../redux/slices/entitiesSlice';
 import type { SyncProblem } from '../redux/slices/syncSlice';
+import { getErrorCode } from '../services/api/ApiError';
 import { postMutations } from '../services/api/syncApi';
-import type { MutationResult } from '../services/generated';
+import type { DeviceReport, MutationResult } from '../services/generated';
 import type { SessionStore } from './createSessionStore';
 import { splitIntoBatches } from './splitIntoBatches';
 import type { SyncContext } from './SyncContext';
-import { buildSyncProblem, shouldShowRejection } from './syncProblems';
+import { buildSyncProblem, isUserEdit } from './syncProblems';
 
 export interface PushOutcome {
   /** The ids of the mutations that the server accepted or rejected. */
@@ -39,20 +40,37 @@ function applyResults(
       recordAlias(store, mutation.targetId, result.canonicalId);
     }
     const errorCode = result?.errorCode ?? 'unknown';
-    return result?.status === 'rejected' &&
-      shouldShowRejection(mutation, errorCode)
+    return result?.status === 'rejected' && isUserEdit(mutation)
       ? [buildSyncProblem(store.getState(), mutation, errorCode)]
       : [];
   });
 }
 
+/** A report that the server finds invalid fails the whole request, so the batch is sent again alone. */
+async function postBatch(
+  context: SyncContext,
+  batch: PendingMutation[],
+  deviceReport: DeviceReport | null,
+): Promise<MutationResult[]> {
+  const { services, apiClient, signal } = context;
+  const mutations = batch.map(({ sequence, ...mutation }) => mutation);
+  try {
+    const request = { mutations, deviceReport };
+    return (await postMutations(apiClient, request, signal)).results;
+  } catch (error) {
+    if (!deviceReport || getErrorCode(error) !== 'invalidRequest') {
+      throw error;
+    }
+    services.logError('The server refused the device report', error);
+    return postBatch(context, batch, null);
+  }
+}
+
 /** Sends the queue and a changed device report. The mutations stay queued. */
-export async function pushMutations({
-  apiClient,
-  store,
-  deviceReporter,
-  signal,
-}: SyncContext): Promise<PushOutcome> {
+export async function pushMutations(
+  context: SyncContext,
+): Promise<PushOutcome> {
+  const { store, deviceReporter } = context;
   const batches = splitIntoBatches(
     selectPendingMutations(store.getState()),
     MAX_MUTATIONS_PER_REQUEST,
@@ -65,14 +83,12 @@ export async function pushMutations({
 
   const outcome: PushOutcome = { acknowledgedIds: [], rejections: [] };
   for (const batch of batches) {
-    const mutations = batch.map(({ sequence, ...mutation }) => mutation);
-    const request = { mutations, deviceReport };
-    const { results } = await postMutations(apiClient, request, signal);
+    const results = await postBatch(context, batch, deviceReport);
     outcome.acknowledgedIds.push(...results.map(result => result.id));
     outcome.rejections.push(...applyResults(store, batch, results));
   }
   if (deviceReport) {
-    deviceReporter.markAccepted(deviceReport);
+    deviceReporter.markSent(deviceReport);
   }
   return outcome;
 }

@@ -20,12 +20,7 @@ export function buildSyncProblem(
   return { id: mutation.id, errorCode, text };
 }
 
-/** Returns false if the user lost nothing by the rejection, or did not make the edit. */
-export function shouldShowRejection(
-  { type, fields }: PendingMutation,
-  errorCode: string,
-): boolean {
-  const isAlreadyDeleted = type.endsWith('.delete') && errorCode === 'notFound';
-  const isDeviceLocaleUpdate = 'locale' in fields || 'timezone' in fields;
-  return !isAlreadyDeleted && !isDeviceLocaleUpdate;
+/** The app writes the locale and the timezone by itself, so their rejection is not shown. */
+export function isUserEdit({ fields }: PendingMutation): boolean {
+  return !('locale' in fields || 'timezone' in fields);
 }

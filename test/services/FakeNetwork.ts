@@ -43,7 +43,7 @@ export class FakeNetwork implements NetworkStatus {
     };
     await this.beforeRequest?.(request);
     if (!this.connected) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      loseMessage();
     }
     const { status, body } = this.server.handleRequest(request);
     const data = JSON.stringify(body) ?? '';
@@ -99,4 +99,9 @@ export class FakeNetwork implements NetworkStatus {
       close: closeSocket,
     };
   };
+}
+
+/** An interceptor that loses every message. */
+export function loseMessage(): never {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }

@@ -1,7 +1,11 @@
 import type { KeyValueStorage } from '../../services/CoreServices';
+import { splitIntoBatches } from '../splitIntoBatches';
 
 /** Part of every key. A new format gets a new version and must carry over the mutations. */
 const FORMAT_VERSION = 'v1';
+
+/** SQLite before 3.32, which older Android versions ship, allows 999 variables in a query. */
+const MAX_KEYS_PER_QUERY = 500;
 
 /** Held while reading or writing keys that must be consistent, and never during a request. */
 export const STORAGE_LOCK_NAME = 'storage';
@@ -17,6 +21,8 @@ function createNamespace(
   prefix: string,
 ): KeyValueStorage {
   const addPrefix = (key: string) => prefix + key;
+  const getKeyBatches = (keys: string[]) =>
+    splitIntoBatches(keys.map(addPrefix), MAX_KEYS_PER_QUERY);
   return {
     getItem: key => storage.getItem(addPrefix(key)),
     setItem: (key, value) => storage.setItem(addPrefix(key), value),
@@ -28,7 +34,10 @@ function createNamespace(
         .map(key => key.slice(prefix.length));
     },
     async getMany(keys) {
-      const values = await storage.getMany(keys.map(addPrefix));
+      const values: Record<string, string | null> = {};
+      for (const batch of getKeyBatches(keys)) {
+        Object.assign(values, await storage.getMany(batch));
+      }
       return Object.fromEntries(
         keys.map(key => [key, values[addPrefix(key)] ?? null]),
       );
@@ -42,7 +51,11 @@ function createNamespace(
           ]),
         ),
       ),
-    removeMany: keys => storage.removeMany(keys.map(addPrefix)),
+    async removeMany(keys) {
+      for (const batch of getKeyBatches(keys)) {
+        await storage.removeMany(batch);
+      }
+    },
   };
 }
 

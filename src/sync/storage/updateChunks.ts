@@ -19,8 +19,8 @@ export function updateChunks(
     return chunk;
   });
 
-  // Without a vacant index, new entities join the last chunk instead of each starting one.
-  if (unassigned.size > 0 && !retainedChunks.includes(null)) {
+  // New entities fill the last chunk before they start another.
+  if (unassigned.size > 0) {
     retainedChunks.pop()?.forEach(entity => unassigned.add(entity));
   }
 
