@@ -25,3 +25,33 @@ export interface NotificationPermissions {
 export function canNotify(permissions: PermissionState): boolean {
   return permissions.notifications === 'granted';
 }
+
+export type PermissionCheckId =
+  'notifications' | 'channel' | 'sound' | 'exactAlarms' | 'battery';
+
+export interface PermissionCheck {
+  id: PermissionCheckId;
+  hasPassed: boolean;
+}
+
+/** Returns this platform's conditions for an alert, most severe first. */
+export function listPermissionChecks(
+  permissions: PermissionState,
+): PermissionCheck[] {
+  const isAllowed = canNotify(permissions);
+  const isChannelBlocked = isAllowed && permissions.isChannelEnabled === false;
+  // A condition is left out while the one that it depends on fails.
+  const results: [PermissionCheckId, boolean | null][] = [
+    ['notifications', isAllowed],
+    ['channel', isChannelBlocked ? false : null],
+    [
+      'sound',
+      isAllowed && !isChannelBlocked ? permissions.isSoundEnabled : null,
+    ],
+    ['exactAlarms', permissions.areExactAlarmsAllowed],
+    ['battery', permissions.isBatteryUnrestricted],
+  ];
+  return results.flatMap(([id, hasPassed]) =>
+    hasPassed === null ? [] : [{ id, hasPassed }],
+  );
+}

@@ -3,7 +3,7 @@ import type { PermissionState } from './NotificationPermissions';
 import type { PushRegistration } from './PushClient';
 import type { NotificationContent, PlannedNotification } from './Scheduler';
 
-export type PermissionReason = 'reminder' | 'focus' | 'summary';
+export type PermissionReason = 'reminder' | 'focus';
 export type PromptTopic = PermissionReason | 'exactAlarms';
 export type PushStatus = PushRegistration['status'] | 'registering' | 'failed';
 
@@ -11,8 +11,10 @@ export interface NotifierStatus {
   /** Null until the first reconciliation. */
   permissions: PermissionState | null;
   pushStatus: PushStatus;
-  /** The future notifications that the scheduler holds, earliest first. */
-  upcoming: PlannedNotification[];
+  /** The future notifications, earliest first. */
+  planned: PlannedNotification[];
+  /** The planned notifications that the scheduler accepted. */
+  scheduled: PlannedNotification[];
   /** Notifications that fired in the foreground, newest first. */
   banners: NotificationContent[];
   promptTopic: PromptTopic | null;
@@ -21,7 +23,8 @@ export interface NotifierStatus {
 const INITIAL_STATUS: NotifierStatus = {
   permissions: null,
   pushStatus: 'registering',
-  upcoming: [],
+  planned: [],
+  scheduled: [],
   banners: [],
   promptTopic: null,
 };

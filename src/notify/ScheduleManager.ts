@@ -107,7 +107,8 @@ export class ScheduleManager {
 
     this.status.updateStatus({
       permissions,
-      upcoming: log.scheduled.filter(entry => entry.fireAtMs > nowMs),
+      planned: result.planned,
+      scheduled: log.scheduled.filter(entry => entry.fireAtMs > nowMs),
     });
     for (const banner of this.status.getStatus().banners) {
       if (isSuperseded(banner, state, { log, nowMs })) {

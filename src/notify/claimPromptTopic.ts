@@ -9,8 +9,7 @@ function getMissingTopic(
   if (permissions.notifications === 'undetermined') {
     return reason;
   }
-  const needsExactAlarms =
-    reason !== 'summary' && permissions.areExactAlarmsAllowed === false;
+  const needsExactAlarms = permissions.areExactAlarmsAllowed === false;
   return canNotify(permissions) && needsExactAlarms ? 'exactAlarms' : null;
 }
 

@@ -11,6 +11,7 @@ import type { SystemState } from './readSystemState';
 import type { NotificationContent, PlannedNotification } from './Scheduler';
 
 export interface ScheduleDiff {
+  planned: PlannedNotification[];
   toCancel: PlannedNotification[];
   toRemove: NotificationContent[];
   toSchedule: PlannedNotification[];
@@ -69,6 +70,7 @@ export function diffSchedule(
   );
 
   return {
+    planned,
     toCancel: [...scheduledByKey.values()].filter(
       entry => entry.kind !== 'test' && !expectedKeys.has(entry.occurrenceKey),
     ),

@@ -16,6 +16,7 @@ export interface ReconcileContext {
 
 export interface ReconcileResult {
   log: DeliveryLog;
+  planned: PlannedNotification[];
   needsSync: boolean;
   /** When the passage of time alone next changes the result. Infinity if it never does. */
   nextRunAtMs: number;
@@ -102,6 +103,7 @@ export async function reconcileSchedule(
     .filter(timeMs => timeMs > nowMs);
   return {
     log: addDeliveredKeys({ ...log, scheduled }, getKeys(presented), nowMs),
+    planned: diff.planned,
     needsSync: diff.needsSync,
     nextRunAtMs: Math.min(...runTimesMs),
   };
