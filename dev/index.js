@@ -1,6 +1,7 @@
 import { NativeModules } from 'react-native';
 import { createPhoneServices } from '../src/native/createPhoneServices';
 import { registerApp } from '../src/native/registerApp';
+import { withNotificationFakes } from './services/withNotificationFakes';
 
 const API_PORT = 8000;
 
@@ -8,4 +9,4 @@ const API_PORT = 8000;
 const { scriptURL } = NativeModules.SourceCode.getConstants();
 const apiUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`;
 
-registerApp(createPhoneServices(apiUrl));
+registerApp(withNotificationFakes(createPhoneServices(apiUrl)));

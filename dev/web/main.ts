@@ -1,7 +1,8 @@
 import { mountApp } from '../../web/mountApp';
 import { createWebServices } from '../../web/services/createWebServices';
 import { withCaptureFakes } from '../services/withCaptureFakes';
+import { withNotificationFakes } from '../services/withNotificationFakes';
 
 const services = createWebServices(import.meta.env.VITE_API_URL);
 
-mountApp(withCaptureFakes(services));
+mountApp(withNotificationFakes(withCaptureFakes(services)));

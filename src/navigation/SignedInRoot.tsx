@@ -9,6 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { NotificationHost } from '../components/NotificationHost/NotificationHost';
 import { ToastHost } from '../components/Toast/ToastHost';
 import { useIsWide } from '../hooks/useIsWide';
 import { useRuntime } from '../hooks/useRuntime';
@@ -65,6 +66,7 @@ export function SignedInRoot(): ReactNode {
         {isWide && <Sidebar currentRoute={currentRoute} />}
         <View role="main" style={styles.main}>
           <SignedInNavigator />
+          <NotificationHost />
           <ToastHost bottomOffset={toastOffset} />
         </View>
       </SafeAreaView>

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import type { Notifier } from '../notify/createNotifier';
 import type { PlatformServices } from '../services/PlatformServices';
 import type { CoreRuntime } from './CoreRuntime';
 import type { LinkQueue } from './LinkQueue';
@@ -7,4 +8,5 @@ export interface AppRuntime extends CoreRuntime {
   services: PlatformServices;
   i18n: I18n;
   links: LinkQueue;
+  notifier: Notifier;
 }

@@ -1,4 +1,5 @@
 import { applyDeviceLanguage, createI18n } from '../i18n/createI18n';
+import { createNotifier } from '../notify/createNotifier';
 import { observeStore } from '../redux/observeStore';
 import { selectUserId } from '../redux/selectors';
 import type { PlatformServices } from '../services/PlatformServices';
@@ -11,6 +12,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
   const core = createCoreRuntime(services);
   const i18n = createI18n(services.deviceLocale);
   const links = new LinkQueue();
+  const notifier = createNotifier({ ...core, services, i18n, links });
 
   const stopFunctions = [
     services.subscribeToLinks(url => links.openUrl(url)),
@@ -22,6 +24,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
         services.resetLocation();
       }
     }),
+    notifier.stop,
     core.stop,
   ];
 
@@ -30,6 +33,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
     services,
     i18n,
     links,
+    notifier,
     stop: () => stopFunctions.forEach(stop => stop()),
   };
 }

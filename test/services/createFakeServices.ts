@@ -3,6 +3,7 @@ import {
   createFakeCoreServices,
   type FakeCoreOptions,
 } from './createFakeCoreServices';
+import { createFakeNotificationServices } from './createFakeNotificationServices';
 import { createFakeUiServices } from './createFakeUiServices';
 
 export function createFakeServices(options?: FakeCoreOptions) {
@@ -11,6 +12,7 @@ export function createFakeServices(options?: FakeCoreOptions) {
     ...coreServices,
     ...createFakeUiServices(),
     ...createFakeCaptureServices(),
+    ...createFakeNotificationServices(coreServices.clock),
   };
 }
 

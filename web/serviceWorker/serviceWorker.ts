@@ -4,6 +4,7 @@ import {
   precacheAndRoute,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { registerNotificationHandlers } from './registerNotificationHandlers';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -21,3 +22,5 @@ self.addEventListener('install', () => self.skipWaiting());
 self.addEventListener('activate', event =>
   event.waitUntil(self.clients.claim()),
 );
+
+registerNotificationHandlers(self);

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { createCaptureServices } from './createCaptureServices';
 import { createCoreServices } from './createCoreServices';
+import { createNotificationServices } from './createNotificationServices';
 import { createUiServices } from './createUiServices';
 
 export function createWebServices(apiUrl: string): PlatformServices {
@@ -8,5 +9,6 @@ export function createWebServices(apiUrl: string): PlatformServices {
     ...createCoreServices(apiUrl),
     ...createUiServices(),
     ...createCaptureServices(),
+    ...createNotificationServices(),
   };
 }
