@@ -1,3 +1,4 @@
+import { resolveDeviceLocale } from '../i18n/createI18n';
 import { selectCurrentUser } from '../redux/selectors';
 import type { AppStore } from '../redux/store';
 import { updateUser } from '../redux/thunks';
@@ -13,7 +14,7 @@ export async function syncDeviceLocale(
   userStorage: ItemStorage,
 ): Promise<void> {
   const deviceValues = [
-    ['locale', deviceLocale.getLanguageTags()[0] ?? 'en'],
+    ['locale', resolveDeviceLocale(deviceLocale).formatLocale],
     ['timezone', deviceLocale.getTimezone()],
   ] as const;
 

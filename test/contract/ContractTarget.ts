@@ -21,7 +21,8 @@ export interface ContractTarget {
   sendRequest(
     request: ContractRequest,
   ): Promise<{ status: number; body?: unknown }>;
-  readSignInCode(email: string): Promise<string>;
+  /** Runs `action` and returns the sign-in code that it sends to `email`. */
+  waitForCode(email: string, action: () => Promise<unknown>): Promise<string>;
 }
 
 /** Test bodies by name. They use node:assert, so that Jest and Playwright can both run them. */
@@ -52,12 +53,10 @@ export function buildMutation<Type extends MutationInput['type']>(
 /** Requests a code for a new address. */
 export async function requestSignInCode(target: ContractTarget) {
   const email = `${randomUUID()}@example.com`;
-  await target.sendRequest({
-    method: 'POST',
-    path: '/auth/code',
-    body: { email },
-  });
-  return { email, code: await target.readSignInCode(email) };
+  const code = await target.waitForCode(email, () =>
+    target.sendRequest({ method: 'POST', path: '/auth/code', body: { email } }),
+  );
+  return { email, code };
 }
 
 export function verifySignInCode(

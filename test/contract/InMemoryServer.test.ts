@@ -9,6 +9,6 @@ it.each(contractCases)('%s', async (_name, runCase) => {
   await runCase({
     sendRequest: async ({ method, path, query = {}, token = null, body }) =>
       server.handleRequest({ method, path, query, token, body }),
-    readSignInCode: async () => SIGN_IN_CODE,
+    waitForCode: (_email, action) => action().then(() => SIGN_IN_CODE),
   });
 });
