@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import type { Notifier } from '../notify/createNotifier';
+import type { Notifier } from '../notify/Notifier';
 import type { PlatformServices } from '../services/PlatformServices';
 import type { CoreRuntime } from './CoreRuntime';
 import type { LinkQueue } from './LinkQueue';
