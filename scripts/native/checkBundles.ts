@@ -9,6 +9,10 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 }/hermesc`;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function buildReleaseBundle(platform: string, bundlePath: string): void {
   execFileSync(
     process.execPath,
@@ -38,10 +42,10 @@ function compileBytecode(bundlePath: string): number {
 }
 
 function listExcludedSources(bundlePath: string): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(
-    readText(`${bundlePath}.map`),
-  );
-  const paths = sourceMap.sources.map(source => relative('.', source));
+  const sourceMap: IndexSourceMap = JSON.parse(readText(`${bundlePath}.map`));
+  const paths = sourceMap.sections
+    .flatMap(section => section.map.sources)
+    .map(source => relative('.', source));
   if (!paths.includes('index.js')) {
     throw new Error(`${bundlePath}.map does not list index.js`);
   }
