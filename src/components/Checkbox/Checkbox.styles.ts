@@ -1,18 +1,24 @@
 import { createStyles, radius, sizes } from '../../theme';
 
-export const useStyles = createStyles(({ colors }) => ({
-  target: {
-    padding: (sizes.touchTarget - sizes.checkbox) / 2,
-    borderRadius: radius.pill,
-  },
-  circle: {
-    width: sizes.checkbox,
-    height: sizes.checkbox,
+const createCircle = (size: number) =>
+  ({
+    width: size,
+    height: size,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radius.pill,
+  }) as const;
+
+export const useStyles = createStyles(({ colors }) => ({
+  target: createCircle(sizes.touchTarget),
+  ring: {
+    ...createCircle(sizes.checkbox),
     borderWidth: 2,
     borderColor: colors.outline,
-    borderRadius: radius.pill,
   },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+  fill: {
+    ...createCircle(sizes.checkbox),
+    position: 'absolute',
+    backgroundColor: colors.primary,
+  },
 }));

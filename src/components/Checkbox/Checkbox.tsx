@@ -1,16 +1,34 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { sizes } from '../../theme';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { durationsMs, sizes } from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Checkbox.styles';
+
+const UNCHECKED_SCALE = 0.4;
+const OPACITY_TIMING = { duration: durationsMs.short };
+const SCALE_TIMING = {
+  duration: durationsMs.medium,
+  easing: Easing.out(Easing.back(2)),
+};
 
 type Props = { label: string; isChecked: boolean; onPress: () => void };
 
 /** A round checkbox centred in a 44 pt touch target. */
 export function Checkbox({ label, isChecked, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const fillStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isChecked ? 1 : 0, OPACITY_TIMING),
+    transform: [
+      { scale: withTiming(isChecked ? 1 : UNCHECKED_SCALE, SCALE_TIMING) },
+    ],
+  }));
 
   return (
     <Touchable
@@ -20,7 +38,8 @@ export function Checkbox({ label, isChecked, onPress }: Props): ReactNode {
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.circle, isChecked && styles.checked]}>
+      <View style={styles.ring} />
+      <Animated.View style={[styles.fill, fillStyle]}>
         {isChecked && (
           <Icon
             icon={Check}
@@ -29,7 +48,7 @@ export function Checkbox({ label, isChecked, onPress }: Props): ReactNode {
             strokeWidth={3}
           />
         )}
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }

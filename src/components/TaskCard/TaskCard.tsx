@@ -7,12 +7,14 @@ import { Touchable, type TouchableProps } from '../Touchable/Touchable';
 import { useStyles } from './TaskCard.styles';
 import { TaskMeta, type TaskMetaOptions } from './TaskMeta';
 
-type Props = Omit<TouchableProps, 'children'> & {
+export type TaskCardProps = Omit<TouchableProps, 'children'> & {
   task: Task;
   /** A checkbox or an icon tile. */
   leading?: ReactNode;
   trailing?: ReactNode;
   meta?: TaskMetaOptions;
+  /** Strikes the title through. Defaults to whether the task is done. */
+  isDone?: boolean;
 };
 
 /** Pressing the text opens Task detail. Other touchable props, such as accessibility actions, go there too. */
@@ -21,13 +23,13 @@ export function TaskCard({
   leading,
   trailing,
   meta,
+  isDone = task.status === 'done',
   style,
   ...touchableProps
-}: Props): ReactNode {
+}: TaskCardProps): ReactNode {
   const styles = useStyles();
   const openTask = useOpenTask();
   const isSelected = useContext(SelectedTaskIdContext) === task.id;
-  const isDone = task.status === 'done';
 
   return (
     <View style={[styles.card, isSelected && styles.selected, style]}>
