@@ -29,6 +29,8 @@ export function createUiServices(): UiServices {
     CalendarPicker: isIos ? IosCalendarPicker : AndroidCalendarPicker,
     DateTimeRow: isIos ? IosDateTimeRow : AndroidDateTimeRow,
     playHaptic: type => trigger(NATIVE_HAPTICS[type]),
+    // Gesture Handler already cancels scrolling and presses.
+    claimPointer: () => {},
     copyText: async text => Clipboard.setString(text),
     setColorScheme: scheme => Appearance.setColorScheme(scheme ?? 'auto'),
     subscribeToLinks,

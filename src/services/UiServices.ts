@@ -28,6 +28,8 @@ export type UiServices = {
   /** A `Group` row that edits its value with the platform's picker. */
   DateTimeRow: ComponentType<DateTimeRowProps>;
   playHaptic: (type: HapticType) => void;
+  /** Call when a drag activates, so that the same pointer neither scrolls nor presses. */
+  claimPointer: () => void;
   copyText: (text: string) => Promise<void>;
   /** Applies the user's choice to the controls that the platform draws; null follows the device. */
   setColorScheme: (scheme: 'light' | 'dark' | null) => void;

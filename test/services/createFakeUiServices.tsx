@@ -33,8 +33,8 @@ function FakeDateTimeRow({ mode, title, value, onChange }: DateTimeRowProps) {
     time: value.toTimeString().slice(0, 5),
   };
   const handleChangeText = (text: string) => {
-    const { date, time } = { ...parts, [mode]: text };
-    onChange(toLocalDate(date, time));
+    const nextParts = { ...parts, [mode]: text };
+    onChange(toLocalDate(nextParts.date, nextParts.time));
   };
   return (
     <TextInput
@@ -60,6 +60,7 @@ export function createFakeUiServices(): FakeUiServices {
     copyText: async text => {
       copiedTexts.push(text);
     },
+    claimPointer: jest.fn(),
     setColorScheme: jest.fn(),
     resetLocation: jest.fn(),
     subscribeToLinks: urls.subscribe,

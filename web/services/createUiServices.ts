@@ -1,6 +1,7 @@
 import type { UiServices } from '../../src/services/UiServices';
 import { MonthCalendar } from '../pickers/MonthCalendar';
 import { InputDateTimeRow } from '../pickers/InputDateTimeRow';
+import { createPointerClaim } from './createPointerClaim';
 
 function subscribeToKeys(listener: (key: string) => boolean): () => void {
   const handleKeyDown = (event: KeyboardEvent) => {
@@ -37,6 +38,7 @@ export function createUiServices(): UiServices {
     DateTimeRow: InputDateTimeRow,
     // Browsers offer only a motor vibration, which is too coarse for interface feedback.
     playHaptic: () => {},
+    claimPointer: createPointerClaim(),
     copyText: text => navigator.clipboard.writeText(text),
     setColorScheme: scheme => {
       document.documentElement.style.colorScheme = scheme ?? '';
