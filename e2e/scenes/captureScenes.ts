@@ -1,3 +1,60 @@
-import type { Scenes } from './Scene';
+import { TestAccount } from '../support/TestAccount';
+import { openApp } from '../support/openApp';
+import { LONG_TITLE, type SceneContext, type Scenes } from './Scene';
 
-export const captureScenes: Scenes = {};
+const PULL_URL = /\/sync(\?|$)/;
+
+async function typeCapture({ page, robin, t }: SceneContext, text: string) {
+  await openApp(page, robin);
+  await page
+    .getByRole('button', { name: t('capture.inbox.review'), exact: true })
+    .waitFor();
+  await page.getByRole('textbox', { name: t('capture.inputLabel') }).fill(text);
+}
+
+async function openVoiceSheet({ page, robin, t }: SceneContext) {
+  await openApp(page, robin);
+  await page.getByRole('button', { name: t('capture.voice.title') }).click();
+  await page.getByRole('dialog').getByText('closes').waitFor();
+}
+
+export const captureScenes: Scenes = {
+  inbox: context => typeCapture(context, ''),
+  'inbox-typing': context =>
+    typeCapture(context, 'Buy paint tomorrow 9am #Home @err'),
+  'inbox-typing-long': context =>
+    typeCapture(context, `#Home @errand @phone @town @soon ${LONG_TITLE}`),
+  'inbox-refused': async context => {
+    await typeCapture(context, '#Home @errand ');
+    await context.page.keyboard.press('Enter');
+    await context.page.getByRole('alert').waitFor();
+  },
+  'inbox-long-title': async context => {
+    await typeCapture(context, `${LONG_TITLE} #Home @errand`);
+    await context.page.keyboard.press('Enter');
+    await context.page.getByRole('button', { name: LONG_TITLE }).waitFor();
+  },
+  'inbox-loading': async ({ page, robin }) => {
+    await page.route(PULL_URL, () => {});
+    await openApp(page, robin);
+    await page.getByRole('progressbar').waitFor();
+  },
+  'inbox-not-loaded': async ({ page, robin, t }) => {
+    await page.route(PULL_URL, route => route.abort());
+    await openApp(page, robin);
+    await page.getByText(t('capture.inbox.notLoadedTitle')).waitFor();
+  },
+  'inbox-empty-offline': async ({ page, t }) => {
+    await openApp(page, await TestAccount.create());
+    await page.getByText(t('capture.inbox.emptyTitle')).waitFor();
+    await page.context().setOffline(true);
+    await page.getByText(t('common.offline')).waitFor();
+  },
+  'voice-listening': openVoiceSheet,
+  'voice-finished': async context => {
+    const { page, t } = context;
+    await openVoiceSheet(context);
+    await page.getByRole('button', { name: t('capture.voice.stop') }).click();
+    await page.getByText(t('capture.voice.status.finished')).waitFor();
+  },
+};

@@ -1,4 +1,4 @@
-import { buildTitle, truncateTitle } from './capture/buildTitle';
+import { buildTaskText, type TaskText } from './capture/buildTaskText';
 import {
   findNameTokens,
   listTokenNames,
@@ -7,9 +7,7 @@ import {
 import { findReminder, type ReminderContext } from './capture/findReminder';
 import type { TextRange } from './capture/textRange';
 import type { NameKind } from './capture/tokenSyntax';
-import { countCodePoints, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from './limits';
-
-export type CaptureError = 'emptyTitle' | 'textTooLong';
+import { countCodePoints, MAX_TITLE_LENGTH } from './limits';
 
 export interface CaptureToken extends TextRange {
   kind: NameKind | 'reminder';
@@ -22,28 +20,15 @@ export interface CaptureOptions {
   reminderContext?: ReminderContext;
 }
 
-export interface ParsedCapture {
-  title: string;
-  /** The whole text, when the title had to be truncated. */
-  notes: string | null;
+export interface ParsedCapture extends TaskText {
   projectName: string | null;
   tagNames: string[];
   /** ISO 8601 instant. */
   reminderAt: string | null;
+  /** The words that set `reminderAt`. */
+  reminderPhrase: string | null;
   /** The ranges that were removed from the title, in order. */
   tokens: CaptureToken[];
-  /** Why the capture cannot be saved. */
-  error: CaptureError | null;
-}
-
-function validateCapture(
-  title: string,
-  notes: string | null,
-): CaptureError | null {
-  if (title === '') {
-    return 'emptyTitle';
-  }
-  return countCodePoints(notes ?? '') > MAX_NOTES_LENGTH ? 'textTooLong' : null;
 }
 
 /** Splits captured `text` into a title, a #project, @tags and a reminder. */
@@ -67,17 +52,12 @@ export function parseCapture(
     .map(({ kind, start, end }) => ({ kind, start, end }))
     .sort((first, second) => first.start - second.start);
 
-  const fullTitle = buildTitle(text, tokens);
-  const isTruncated = countCodePoints(fullTitle) > MAX_TITLE_LENGTH;
-  const notes = isTruncated ? text.trim().normalize('NFC') : null;
-
   return {
-    title: isTruncated ? truncateTitle(fullTitle) : fullTitle,
-    notes,
+    ...buildTaskText(text, tokens),
     projectName: listTokenNames(nameTokens, 'project')[0] ?? null,
     tagNames: listTokenNames(nameTokens, 'tag'),
     reminderAt: reminder?.date.toISOString() ?? null,
+    reminderPhrase: reminder?.phrase ?? null,
     tokens,
-    error: validateCapture(fullTitle, notes),
   };
 }

@@ -7,6 +7,12 @@ export interface DatePhrase extends TextRange {
   result: ParsedResult;
 }
 
+export interface DateMatch {
+  date: Date;
+  /** The phrases that together spell `date`, in order. */
+  phrases: DatePhrase[];
+}
+
 const TRAILING_WORD = / [A-Z]?[a-z]+$/;
 // Weekday abbreviations that are also words or names, as in "Appeler Sam demain".
 const AMBIGUOUS_WEEKDAY = /^(ma|mar|mer|sam|so|ter|zo)$/i;

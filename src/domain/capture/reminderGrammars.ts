@@ -35,8 +35,9 @@ export interface ReminderGrammar {
 
 const ENGLISH: ReminderGrammar = {
   chrono: dayFirstEnglish,
-  delay: /^in |from now$/i,
-  clock: /\d ?[ap]\.?m\b|o['’]?clock|(at|by) (noon|midday|midnight)/i,
+  delay: /\bin (?!the )|from now/i,
+  clock:
+    /\d ?[ap]\.?m\b|o['’]?clock|(at|by|day|tomorrow) (noon|midday|midnight)/i,
   prefix: /\b(at|by|on) $/i,
   morning: /morning/i,
 };
@@ -47,13 +48,13 @@ const GRAMMARS: Record<string, ReminderGrammar> = {
   'en-US': { ...ENGLISH, chrono: monthFirstEnglish },
   de: {
     chrono: german,
-    delay: /^in /i,
+    delay: /\bin (?!der )/i,
     clock: /uhr/i,
     morning: /früh|morgens/i,
   },
   es: {
     chrono: spanish,
-    delay: /^(en|dentro de) /i,
+    delay: /\b(en|dentro de) (?!la )/i,
     clock: /a las? \d/i,
     prefix: /\b(a|el) $/i,
     suffix: /^ (de la (mañana|madrugada|tarde|noche)|horas)/i,
@@ -62,7 +63,7 @@ const GRAMMARS: Record<string, ReminderGrammar> = {
   },
   fr: {
     chrono: french,
-    delay: /^dans /i,
+    delay: /\bdans (?!l)/i,
     clock: /à \d+ ?h|\d\d ?h ?\d\d/i,
     prefix: /\ble $/i,
     suffix: /^( heures?)?( du matin| du soir| de l['’]après-midi)?/i,
@@ -71,7 +72,7 @@ const GRAMMARS: Record<string, ReminderGrammar> = {
   },
   it: {
     chrono: italian,
-    delay: /^(tra|fra) /i,
+    delay: /\b(tra|fra) /i,
     clock: /alle (ore )?\d/i,
     suffix: /^ (di|del|della) (mattin[ao]|pomeriggio|sera)/i,
     morning: /mattin[ao]/i,
@@ -91,7 +92,7 @@ const GRAMMARS: Record<string, ReminderGrammar> = {
   },
   nl: {
     chrono: dutch,
-    delay: /^over /i,
+    delay: /\bover /i,
     clock: /om [\d.:]+ ?uur/i,
     morning: /ochtend|['’]s morgens/i,
   },
@@ -104,7 +105,7 @@ const GRAMMARS: Record<string, ReminderGrammar> = {
   },
   zh: {
     chrono: chinese,
-    delay: /后$/,
+    delay: /后(?!天)/,
     clock: /\d点|[午晚早].*点|点[钟半]/,
     morning: /早|凌晨/,
   },

@@ -1,5 +1,6 @@
 import { foldName } from '../foldName';
 import { MAX_PROJECT_NAME_LENGTH } from '../limits';
+import type { ParsedCapture } from '../parseCapture';
 import { findNameTokens, type KnownNames } from './findNameTokens';
 import type { TextRange } from './textRange';
 import { findMarkers, type NameKind } from './tokenSyntax';
@@ -8,6 +9,8 @@ export interface NameSuggestions {
   kind: NameKind;
   /** The token being typed, marker included. */
   range: TextRange;
+  /** The text after the marker. */
+  query: string;
   /** Existing names, those that begin with the typed text first. */
   names: string[];
   /** The typed name, if saving would create it. */
@@ -58,6 +61,7 @@ export function suggestNames(
   return {
     kind,
     range: { start, end },
+    query,
     names: names.slice(0, MAX_SUGGESTION_COUNT),
     newName,
   };
@@ -71,4 +75,18 @@ export function completeToken(
 ): string {
   const remainder = text.slice(range.end).replace(/^ /, '');
   return `${text.slice(0, range.start + 1)}${name} ${remainder}`;
+}
+
+/** Returns `capture` without the name that `suggestions` is still completing. */
+export function omitTypedName(
+  capture: ParsedCapture,
+  suggestions: NameSuggestions | null,
+): ParsedCapture {
+  return suggestions?.kind === 'project' &&
+    suggestions.query === capture.projectName
+    ? { ...capture, projectName: null }
+    : {
+        ...capture,
+        tagNames: capture.tagNames.filter(name => name !== suggestions?.query),
+      };
 }

@@ -1,8 +1,15 @@
-import { MAX_TITLE_LENGTH } from '../limits';
+import { countCodePoints, MAX_TITLE_LENGTH } from '../limits';
+import { normalizeLine } from '../normalizeText';
 import type { TextRange } from './textRange';
 
-// Pasted control characters and lone surrogates count as whitespace: the server rejects them.
-const WHITESPACE = /[\s\u200B\p{Cc}\p{Cs}]+/gu;
+export interface TaskText {
+  /** Empty when the text holds nothing but tokens. */
+  title: string;
+  /** The whole text, when the title had to be truncated. */
+  notes: string | null;
+}
+
+const WHITESPACE = /[\s\u200B]+/g;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const LEADING_PUNCTUATION = /^(?:[,;:.!?…，、；：。！？]+| [-–—] )/;
 const CLOSING_PUNCTUATION = /^[\p{Po}\p{Pe}\p{Pf}]/u;
@@ -22,7 +29,7 @@ function splitAroundRanges(text: string, ranges: TextRange[]): string[] {
  * Returns `text` without the sorted `ranges` and without the punctuation that only set
  * them apart: "Ring @phone, then pay" becomes "Ring, then pay".
  */
-export function buildTitle(text: string, ranges: TextRange[]): string {
+function buildTitle(text: string, ranges: TextRange[]): string {
   const segments = splitAroundRanges(text, ranges);
   const parts: string[] = [];
 
@@ -42,12 +49,12 @@ export function buildTitle(text: string, ranges: TextRange[]): string {
     }
   });
 
-  const title = parts.join('').replace(/ {2,}/g, ' ').trim().normalize('NFC');
+  const title = normalizeLine(parts.join(''));
   return VISIBLE_CHARACTER.test(title) ? title : '';
 }
 
 /** Cuts an over-long `title` to the limit, ellipsis included, between two characters. */
-export function truncateTitle(title: string): string {
+function truncateTitle(title: string): string {
   const codePoints = Array.from(title);
   let length = MAX_TITLE_LENGTH - 1;
   while (
@@ -58,4 +65,14 @@ export function truncateTitle(title: string): string {
     length -= 1;
   }
   return `${codePoints.slice(0, length).join('').trimEnd()}…`;
+}
+
+export function buildTaskText(
+  text: string,
+  tokenRanges: TextRange[],
+): TaskText {
+  const title = buildTitle(text, tokenRanges);
+  return countCodePoints(title) > MAX_TITLE_LENGTH
+    ? { title: truncateTitle(title), notes: text.trim().normalize('NFC') }
+    : { title, notes: null };
 }

@@ -1,0 +1,146 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { omitTypedName } from '../../domain/capture/suggestNames';
+import { useCapture, type CaptureTarget } from '../../hooks/useCapture';
+import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
+import { spacing } from '../../theme';
+import { CaptureChips } from '../CaptureChips/CaptureChips';
+import { ErrorText } from '../ErrorText/ErrorText';
+import { Icon } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { VoiceButton } from '../VoiceSheet/VoiceButton';
+import { useStyles } from './CaptureBar.styles';
+import { HighlightedInput } from './HighlightedInput';
+import { SuggestionList } from './SuggestionList';
+import { useCaptureDraft } from './useCaptureDraft';
+import { useInputFocus } from './useInputFocus';
+import { useParserWarmUp } from './useParserWarmUp';
+
+export { CAPTURE_BAR_CLEARANCE } from './CaptureBar.styles';
+
+export type CaptureBarHandle = { focus: () => void };
+
+type Props = CaptureTarget & {
+  /** Names the stored draft; each list has its own. */
+  draftKey: string;
+  placeholder: string;
+  /** Distance from the bottom of the window while the keyboard is closed. */
+  bottomInset: number;
+  onSaved?: () => void;
+  ref?: Ref<CaptureBarHandle>;
+};
+
+/** Floats over the bottom of its parent, which must reach the bottom of the window. */
+export function CaptureBar({
+  draftKey,
+  placeholder,
+  bottomInset,
+  onSaved,
+  ref,
+  ...target
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const draft = useCaptureDraft(draftKey);
+  const { parsedCapture, errorMessage, saveCapture } = useCapture(
+    draft.text,
+    draft.dismissedPhrase,
+  );
+  const { inputRef, requestFocus } = useInputFocus();
+  const isEmpty = draft.text === '';
+
+  useImperativeHandle(ref, () => ({ focus: requestFocus }), [requestFocus]);
+  useKeyboardShortcuts({ n: requestFocus });
+  useParserWarmUp();
+
+  const saveDraft = () => {
+    if (saveCapture({ ...target, source: 'typed' })) {
+      draft.setText('');
+      onSaved?.();
+    }
+    // In a browser, a pressed button takes the focus.
+    inputRef.current?.focus();
+  };
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottomInset - spacing.sm }}
+      style={[styles.positioner, { bottom: bottomInset }]}
+    >
+      <View style={styles.column}>
+        <View style={styles.bar}>
+          {isEmpty && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={requestFocus}
+              style={styles.plus}
+            >
+              <Icon icon={Plus} color="onSurfaceVariant" />
+            </Pressable>
+          )}
+          <View style={[styles.content, !isEmpty && styles.contentWithText]}>
+            <HighlightedInput
+              ref={inputRef}
+              aria-label={t('capture.inputLabel')}
+              placeholder={placeholder}
+              value={draft.text}
+              tokens={parsedCapture.tokens}
+              returnKeyType="done"
+              submitBehavior="submit"
+              onChangeText={draft.setText}
+              onSelectionChange={event =>
+                draft.setCaretIndex(event.nativeEvent.selection.end)
+              }
+              onSubmitEditing={saveDraft}
+            />
+            {errorMessage ? (
+              <View style={styles.error}>
+                <ErrorText message={errorMessage} />
+              </View>
+            ) : null}
+            <CaptureChips
+              capture={omitTypedName(parsedCapture, draft.suggestions)}
+              onDismissReminder={() => {
+                draft.setDismissedPhrase(parsedCapture.reminderPhrase ?? '');
+                inputRef.current?.focus();
+              }}
+            />
+            {draft.suggestions && (
+              <SuggestionList
+                suggestions={draft.suggestions}
+                onSelect={name => {
+                  draft.acceptSuggestion(name);
+                  inputRef.current?.focus();
+                }}
+              />
+            )}
+          </View>
+          <View style={styles.button}>
+            {isEmpty ? (
+              <VoiceButton
+                target={target}
+                onSaved={onSaved}
+                onEdit={transcript => {
+                  draft.setText(transcript);
+                  requestFocus();
+                }}
+              />
+            ) : (
+              <IconButton
+                variant="primary"
+                icon={ArrowUp}
+                label={t('capture.addTask')}
+                onPress={saveDraft}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}

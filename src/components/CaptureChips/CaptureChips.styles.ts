@@ -1,0 +1,10 @@
+import { createStyles, spacing } from '../../theme';
+
+export const useStyles = createStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm + spacing.xxs,
+  },
+}));

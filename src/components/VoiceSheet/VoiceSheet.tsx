@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCapture, type CaptureTarget } from '../../hooks/useCapture';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { Button } from '../Button/Button';
+import { CaptureChips } from '../CaptureChips/CaptureChips';
+import { ErrorText } from '../ErrorText/ErrorText';
+import { DictationBlocked } from './DictationBlocked';
+import { DictationView } from './DictationView';
+import { useDictation } from './useDictation';
+import { useStyles } from './VoiceSheet.styles';
+
+type Props = {
+  /** False during the exit animation. */
+  isOpen: boolean;
+  target: CaptureTarget;
+  onCancel: () => void;
+  onSaved: () => void;
+  onEdit: (transcript: string) => void;
+};
+
+export function VoiceSheet({
+  isOpen,
+  target,
+  onCancel,
+  onSaved,
+  onEdit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const dictation = useDictation(isOpen);
+  const { status, transcript } = dictation;
+  const [dismissedPhrase, setDismissedPhrase] = useState('');
+  const { parsedCapture, errorMessage, saveCapture } = useCapture(
+    transcript,
+    dismissedPhrase,
+  );
+  const isBlocked = status === 'denied' || status === 'unavailable';
+
+  const editTranscript = () => onEdit(transcript);
+  const saveTranscript = () => {
+    if (saveCapture({ ...target, source: 'voice' })) {
+      onSaved();
+    }
+  };
+
+  return (
+    <View
+      onAccessibilityEscape={onCancel}
+      style={[
+        styles.sheet,
+        !isOpen && styles.closing,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={styles.column}>
+        {isBlocked ? (
+          <DictationBlocked
+            reason={status}
+            onRetry={dictation.resumeListening}
+          />
+        ) : (
+          <DictationView {...dictation} status={status} onEdit={editTranscript}>
+            <CaptureChips
+              capture={parsedCapture}
+              onDismissReminder={() =>
+                setDismissedPhrase(parsedCapture.reminderPhrase ?? '')
+              }
+            />
+            {errorMessage ? <ErrorText message={errorMessage} /> : null}
+          </DictationView>
+        )}
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          {isBlocked ? (
+            <Button
+              label={t('capture.voice.typeInstead')}
+              onPress={editTranscript}
+              style={styles.action}
+            />
+          ) : (
+            <Button
+              label={t('common.save')}
+              disabled={transcript === '' || !isOpen}
+              onPress={saveTranscript}
+              style={styles.action}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

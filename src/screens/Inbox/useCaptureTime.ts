@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useRuntime } from '../../hooks/useRuntime';
+import { selectClockOffsetMs } from '../../redux/selectors';
+
+const NEW_TASK_AGE_MS = 3_000;
+const JUST_NOW_AGE_MS = 60_000;
+
+type CaptureTime = {
+  /** "Just now", then the time, and from the next day the day. */
+  label: string;
+  /** Whether the row mounted because the task arrived, and not because the list scrolled. */
+  isNew: boolean;
+};
+
+export function useCaptureTime(createdAt: string): CaptureTime {
+  const { t } = useTranslation();
+  const {
+    store,
+    services: { clock },
+  } = useRuntime();
+  const { today, formatTime, formatPastDay } = useDateFormat();
+  const [initialAgeMs] = useState(
+    () =>
+      clock.now() +
+      selectClockOffsetMs(store.getState()) -
+      Date.parse(createdAt),
+  );
+  const [isJustNow, setIsJustNow] = useState(initialAgeMs < JUST_NOW_AGE_MS);
+
+  useEffect(
+    () =>
+      isJustNow
+        ? clock.setTimeout(
+            () => setIsJustNow(false),
+            JUST_NOW_AGE_MS - initialAgeMs,
+          )
+        : undefined,
+    [isJustNow, initialAgeMs, clock],
+  );
+
+  const date = toCalendarDate(createdAt);
+  const timeOrDay =
+    date === today ? formatTime(createdAt) : formatPastDay(date);
+  return {
+    label: isJustNow ? t('capture.inbox.justNow') : timeOrDay,
+    isNew: initialAgeMs < NEW_TASK_AGE_MS,
+  };
+}
