@@ -6,6 +6,8 @@ import type { PlatformServices } from '../services/PlatformServices';
 import type { AppRuntime } from './AppRuntime';
 import { createCoreRuntime } from './createCoreRuntime';
 import { LinkQueue } from './LinkQueue';
+import { startActionQueue } from './startActionQueue';
+import { startWidgetUpdates } from './startWidgetUpdates';
 
 /** Starts the store, sync and every observer that must also run without a screen. */
 export function startAppRuntime(services: PlatformServices): AppRuntime {
@@ -24,6 +26,8 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
         services.resetLocation();
       }
     }),
+    startWidgetUpdates(core.store, services),
+    startActionQueue(core, services),
     notifier.stop,
     core.stop,
   ];
