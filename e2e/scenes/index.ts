@@ -7,6 +7,7 @@ import { projectScenes } from './projectScenes';
 import { reminderScenes } from './reminderScenes';
 import { reviewScenes } from './reviewScenes';
 import type { Scenes } from './Scene';
+import { syncScenes } from './syncScenes';
 
 export const scenes: Scenes = {
   ...captureScenes,
@@ -17,4 +18,5 @@ export const scenes: Scenes = {
   ...projectScenes,
   ...accountScenes,
   ...navigationScenes,
+  ...syncScenes,
 };

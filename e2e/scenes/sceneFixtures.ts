@@ -20,12 +20,12 @@ export const test = baseTest.extend<{ sceneContext: SceneContext }>({
   timezoneId: getMorningTimezone(),
   contextOptions: { reducedMotion: 'reduce' },
 
-  sceneContext: async ({ page, locale = 'en', timezoneId }, provide) => {
+  sceneContext: async ({ page, locale, timezoneId }, provide) => {
     const { data } = await axios.post(`${API_URL}/dev/demo-accounts`, {
       locale,
       timezone: timezoneId,
     });
-    const { language } = resolveLocale([locale], Object.keys(resources));
+    const { language } = resolveLocale([locale!], Object.keys(resources));
     const t = await createInstance().init({
       resources,
       lng: language,
