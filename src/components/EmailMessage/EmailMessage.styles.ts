@@ -1,0 +1,5 @@
+import { createStyles, fonts } from '../../theme';
+
+export const useStyles = createStyles(() => ({
+  email: { fontFamily: fonts.bold },
+}));
