@@ -1,5 +1,6 @@
 """The base model and the field types that all API schemas share."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
@@ -16,6 +17,8 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 from sunup.core.clock import truncate_to_milliseconds
+
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 
 # Any instant in this range converts to every timezone without overflow.
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
@@ -42,10 +45,11 @@ class ErrorResponse(ApiModel):
     message: str
 
 
-def require_string(value: object) -> object:
-    """Stop Pydantic from reading a number as a Unix timestamp."""
-    if isinstance(value, int | float):
-        raise ValueError("value must be an ISO 8601 string, not a number")
+def require_iso_format(value: object) -> object:
+    """Stop Pydantic from reading a number or a string of digits as a Unix timestamp."""
+    is_iso_text = isinstance(value, str) and ISO_DATE_PATTERN.match(value)
+    if not is_iso_text and not isinstance(value, date):
+        raise ValueError("value must be an ISO 8601 string that starts with YYYY-MM-DD")
     return value
 
 
@@ -68,13 +72,13 @@ def format_instant(instant: datetime) -> str:
 
 Instant = Annotated[
     AwareDatetime,
-    BeforeValidator(require_string),
+    BeforeValidator(require_iso_format),
     AfterValidator(normalize_instant),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 
-CalendarDate = Annotated[date, BeforeValidator(require_string)]
+CalendarDate = Annotated[date, BeforeValidator(require_iso_format)]
 
 # PostgreSQL stores neither NUL nor a lone surrogate. Pydantic rejects the latter in any
 # constrained string.

@@ -37,6 +37,11 @@ def create_change_log(session: Session, user_id: UUID) -> None:
     )
 
 
+def replace_epochs(session: Session) -> None:
+    """Invalidate every cursor, as a restored database issues its versions again."""
+    session.execute(update(COUNTERS).values(epoch=func.gen_random_uuid()))
+
+
 class ChangeBuffer:
     """Numbers changes in memory, which is safe while the counters are locked."""
 

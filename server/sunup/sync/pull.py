@@ -88,9 +88,8 @@ def read_changes(
         changes = session.execute(SELECT_PAGE, parameters).all()
     if changes:
         cursor = Cursor(latest.epoch, changes[-1].version)
-    return serialize_page(
-        changes, cursor, has_more=cursor.version < latest.version, now=now
-    )
+    has_more = len(changes) == PAGE_SIZE and cursor.version < latest.version
+    return serialize_page(changes, cursor, has_more, now)
 
 
 def serialize_page(
