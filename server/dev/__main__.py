@@ -5,7 +5,14 @@ import os
 import signal
 from contextlib import ExitStack
 
-from dev.demo.seed import DEMO_PASSWORD, ROBIN_EMAIL, SAM_EMAIL, seed_demo_accounts
+from dev.demo.seed import (
+    DEMO_DOMAIN,
+    DEMO_NAMES,
+    DEMO_PASSWORD,
+    build_email,
+    create_demo_accounts,
+    has_demo_accounts,
+)
 from dev.environment import (
     LOOPBACK_HOST,
     build_environment,
@@ -64,12 +71,20 @@ def check_ports(ports: Ports) -> None:
             )
 
 
+def seed_database() -> None:
+    services = create_dev_services()
+    if not has_demo_accounts(services, DEMO_DOMAIN):
+        create_demo_accounts(services, DEMO_DOMAIN)
+    services.database.engine.dispose()
+
+
 def print_addresses(ports: Ports) -> None:
+    emails = " or ".join(build_email(name, DEMO_DOMAIN) for name in DEMO_NAMES)
     print(
         f"API           http://localhost:{ports.api}\n"
         f"Mailbox       http://localhost:{ports.mailbox_http} (codes and invites)\n"
         f"Inbound SMTP  localhost:{ports.inbound_smtp}\n"
-        f"Demo login    {ROBIN_EMAIL} or {SAM_EMAIL}, password {DEMO_PASSWORD}",
+        f"Demo login    {emails}, password {DEMO_PASSWORD}",
         flush=True,
     )
 
@@ -93,9 +108,7 @@ def main() -> None:
             create_database(get_database_url())
             migrate_database(get_database_url())
         os.environ.update(environment)
-        services = create_dev_services()
-        seed_demo_accounts(services)
-        services.database.engine.dispose()
+        seed_database()
 
         stack.enter_context(run_mailbox(ports))
         processes = stack.enter_context(

@@ -5,6 +5,7 @@ import sys
 
 import uvicorn
 
+from dev.demo.router import router as demo_router
 from dev.identity.wiring import add_identity_routes
 from dev.push.wiring import add_push_routes
 from dev.services import create_dev_services
@@ -16,6 +17,7 @@ from sunup.services import Services
 
 def run_api(services: Services, host: str, port: int) -> None:
     app = create_app(services.settings, services)
+    app.include_router(demo_router)
     add_identity_routes(app, services)
     add_push_routes(app, services)
     uvicorn.run(app, host=host, port=port, log_config=None, timeout_graceful_shutdown=2)

@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from celery import Celery
 
-from sunup.accounts.jobs import ACCOUNT_JOBS
 from sunup.auth.jobs import AUTH_JOBS
+from sunup.identities.jobs import IDENTITY_JOBS
 from sunup.inbound_mail.jobs import INBOUND_MAIL_JOBS
 from sunup.jobs.definition import JobDefinition
 from sunup.jobs.queue import create_celery_client, get_job_name
@@ -18,8 +18,8 @@ from sunup.sync.jobs import SYNC_JOBS
 from sunup.tasks.jobs import TASK_JOBS
 
 JOBS = (
-    *ACCOUNT_JOBS,
     *AUTH_JOBS,
+    *IDENTITY_JOBS,
     *INBOUND_MAIL_JOBS,
     *MAIL_JOBS,
     *PUSH_JOBS,

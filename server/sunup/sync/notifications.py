@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator, Collection, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
+import anyio
 from redis import RedisError
 from redis.asyncio import Redis
 
@@ -61,10 +62,11 @@ class ChangeBroadcaster:
 
     @asynccontextmanager
     async def run_listener(self) -> AsyncIterator[None]:
-        async with asyncio.TaskGroup() as tasks:
-            listener = tasks.create_task(self._listen_with_retries())
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(self._listen_with_retries)
             yield
-            listener.cancel()
+            # Unlike Task.cancel, this repeats if the Redis client swallows it once.
+            tasks.cancel_scope.cancel()
 
     async def _listen_with_retries(self) -> None:
         while True:

@@ -1,4 +1,4 @@
-"""Each test holds one transaction open until another writer is waiting for its locks."""
+"""Each test holds one transaction open until another writer waits for its locks."""
 
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
