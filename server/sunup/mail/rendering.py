@@ -36,7 +36,8 @@ def render_message(mail: OutgoingMail, from_address: str, sent_at: datetime) -> 
     # EmailMessage would decode an RFC 2047 word that a user typed into a name; Header
     # encodes it.
     message = MIMEMultipart("alternative")
-    message["Subject"] = Header(" ".join(mail.subject.split()), "utf-8").encode()
+    subject = " ".join(mail.subject.split())
+    message["Subject"] = Header(subject, "utf-8", header_name="Subject").encode()
     message["From"] = formataddr((SENDER_NAME, from_address))
     message["To"] = f"{recipient.local_part}@{recipient.ascii_domain}"
     message["Date"] = format_datetime(sent_at)
