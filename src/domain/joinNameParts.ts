@@ -1,0 +1,6 @@
+/** Returns null when every part is missing. */
+export function joinNameParts(
+  ...parts: (string | null | undefined)[]
+): string | null {
+  return parts.filter(Boolean).join(' ') || null;
+}
