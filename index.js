@@ -2,4 +2,4 @@ import { createPhoneServices } from './src/native/createPhoneServices';
 import { registerApp } from './src/native/registerApp';
 import NativeAppConfig from './src/native/specs/NativeAppConfig';
 
-registerApp(createPhoneServices(NativeAppConfig.getConfig().apiUrl));
+registerApp(createPhoneServices(NativeAppConfig.getConfig()));

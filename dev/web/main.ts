@@ -1,8 +1,9 @@
 import { mountApp } from '../../web/mountApp';
 import { createWebServices } from '../../web/services/createWebServices';
 import { withCaptureFakes } from '../services/withCaptureFakes';
+import { withIdentityFakes } from '../services/withIdentityFakes';
 import { withNotificationFakes } from '../services/withNotificationFakes';
 
 const services = createWebServices(import.meta.env.VITE_API_URL);
 
-mountApp(withNotificationFakes(withCaptureFakes(services)));
+mountApp(withNotificationFakes(withIdentityFakes(withCaptureFakes(services))));

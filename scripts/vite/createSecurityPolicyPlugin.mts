@@ -6,6 +6,8 @@ export function createSecurityPolicyPlugin(apiUrl: string): Plugin {
   const directives = [
     "default-src 'self'",
     `connect-src 'self' ${apiOrigin} ${apiOrigin.replace(/^http/, 'ws')}`,
+    // Apple's script is requested only after the user picks Sign in with Apple.
+    "script-src 'self' https://appleid.cdn-apple.com",
     // react-native-web inserts its style sheet at run time.
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data:",

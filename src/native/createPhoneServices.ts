@@ -1,14 +1,17 @@
 import type { PlatformServices } from '../services/PlatformServices';
 import { createCaptureServices } from './createCaptureServices';
 import { createCoreServices } from './createCoreServices';
+import { createIdentityServices } from './createIdentityServices';
 import { createNotificationServices } from './createNotificationServices';
 import { createUiServices } from './createUiServices';
+import type { AppConfig } from './specs/NativeAppConfig';
 
-export function createPhoneServices(apiUrl: string): PlatformServices {
+export function createPhoneServices(config: AppConfig): PlatformServices {
   return {
-    ...createCoreServices(apiUrl),
+    ...createCoreServices(config.apiUrl),
     ...createUiServices(),
     ...createCaptureServices(),
     ...createNotificationServices(),
+    ...createIdentityServices(config),
   };
 }

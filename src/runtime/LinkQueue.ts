@@ -12,8 +12,13 @@ export class LinkQueue {
     if (this.listener) {
       this.listener(path);
     } else {
-      this.pendingPath = path;
+      this.deferPath(path);
     }
+  }
+
+  /** Holds `path` for the navigator of the next session. */
+  deferPath(path: string): void {
+    this.pendingPath = path;
   }
 
   /** Ignores the URLs of other schemes, such as an identity provider's redirect. */

@@ -1,5 +1,6 @@
 import type { CaptureServices } from './CaptureServices';
 import type { CoreServices } from './CoreServices';
+import type { IdentityServices } from './IdentityServices';
 import type { NotificationServices } from './NotificationServices';
 import type { UiServices } from './UiServices';
 
@@ -7,4 +8,5 @@ import type { UiServices } from './UiServices';
 export type PlatformServices = CoreServices &
   UiServices &
   CaptureServices &
-  NotificationServices;
+  NotificationServices &
+  IdentityServices;

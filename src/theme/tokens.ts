@@ -62,6 +62,11 @@ export const fonts = {
   semiBold: getFontFamily('Figtree-SemiBold'),
   bold: getFontFamily('Figtree-Bold'),
   extraBold: getFontFamily('Figtree-ExtraBold'),
+  monospace: Platform.select({
+    ios: 'Menlo',
+    android: 'monospace',
+    default: 'ui-monospace, Menlo, Consolas, monospace',
+  }),
 } as const;
 
 export const typography = {
@@ -92,6 +97,7 @@ export const typography = {
   eyebrow: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  code: { fontFamily: fonts.monospace, fontSize: 13, lineHeight: 19 },
   tab: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
 } as const;
 

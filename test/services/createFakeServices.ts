@@ -3,6 +3,7 @@ import {
   createFakeCoreServices,
   type FakeCoreOptions,
 } from './createFakeCoreServices';
+import { createFakeIdentityServices } from './createFakeIdentityServices';
 import { createFakeNotificationServices } from './createFakeNotificationServices';
 import { createFakeUiServices } from './createFakeUiServices';
 
@@ -12,6 +13,7 @@ export function createFakeServices(options?: FakeCoreOptions) {
     ...coreServices,
     ...createFakeUiServices(),
     ...createFakeCaptureServices(),
+    ...createFakeIdentityServices(),
     ...createFakeNotificationServices(coreServices.clock),
   };
 }

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { createCaptureServices } from './createCaptureServices';
 import { createCoreServices } from './createCoreServices';
+import { createIdentityServices } from './createIdentityServices';
 import { createNotificationServices } from './createNotificationServices';
 import { createUiServices } from './createUiServices';
 
@@ -10,5 +11,6 @@ export function createWebServices(apiUrl: string): PlatformServices {
     ...createUiServices(),
     ...createCaptureServices(),
     ...createNotificationServices(),
+    ...createIdentityServices(),
   };
 }
