@@ -26,7 +26,7 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
-:focus-visible {
+:focus-visible:not(input, textarea) {
   outline: 2px solid light-dark(#047857, #34d399);
   outline-offset: -2px;
 }
