@@ -17,7 +17,7 @@ it('shows the inbox count on the Inbox tab while another tab is selected', async
 
   await fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
 
-  expect(screen.getByRole('tab', { name: 'Inbox, 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Inbox 2' })).toBeOnTheScreen();
 });
 
 it('closes pushed screens when a link names a tab', async () => {

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
 import { Text } from '../../components/Text/Text';
@@ -25,38 +24,22 @@ export function TabButton({
   isSelected,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const badgeText =
+    badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount);
 
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={
-        badgeCount > 0
-          ? t('common.labelWithCount', { label, count: badgeCount })
-          : label
-      }
+      aria-label={badgeCount > 0 ? `${label} ${badgeText}` : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
-      <View>
-        <Icon icon={icon} color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badgePositioner}>
-            <View style={styles.badge}>
-              <Text variant="tab" color="onPrimary" allowFontScaling={false}>
-                {badgeCount > MAX_BADGE_COUNT
-                  ? `${MAX_BADGE_COUNT}+`
-                  : badgeCount}
-              </Text>
-            </View>
-          </View>
-        )}
-      </View>
+      <Icon icon={icon} color={color} />
       <Text
         variant="tab"
         color={color}
@@ -65,6 +48,13 @@ export function TabButton({
       >
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="tab" color="onPrimary" allowFontScaling={false}>
+            {badgeText}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
