@@ -7,8 +7,8 @@ export function useSaveOnExit(save: () => void): void {
   const handleExit = useEffectEvent(save);
 
   useEffect(() => {
-    const unsubscribe = appState.subscribe(() => {
-      if (!appState.isForeground()) {
+    const unsubscribe = appState.subscribe(isForeground => {
+      if (!isForeground) {
         handleExit();
       }
     });

@@ -2,11 +2,11 @@ import { createStyles, radius, sizes, spacing } from '../../theme';
 
 export const useStyles = createStyles(({ colors, surfaces }) => ({
   card: {
-    ...surfaces.card,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.card,
   },
+  surface: surfaces.card,
   selected: { boxShadow: `0 0 0 2px ${colors.accent}` },
   leading: {
     width: sizes.touchTarget,
@@ -23,6 +23,7 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     borderRadius: radius.card,
   },
   bodyAfterLeading: { paddingLeft: spacing.xs + spacing.xxs },
+  compactBody: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   trailing: { marginRight: spacing.md },
   doneTitle: { textDecorationLine: 'line-through' },
   meta: {

@@ -15,6 +15,8 @@ export type TaskCardProps = Omit<TouchableProps, 'children'> & {
   meta?: TaskMetaOptions;
   /** Strikes the title through. Defaults to whether the task is done. */
   isDone?: boolean;
+  /** Shows the title alone, without the card's surface. */
+  isCompact?: boolean;
 };
 
 /** Pressing the text opens Task detail. Other touchable props, such as accessibility actions, go there too. */
@@ -24,6 +26,7 @@ export function TaskCard({
   trailing,
   meta,
   isDone = task.status === 'done',
+  isCompact = false,
   style,
   ...touchableProps
 }: TaskCardProps): ReactNode {
@@ -32,11 +35,22 @@ export function TaskCard({
   const isSelected = useContext(SelectedTaskIdContext) === task.id;
 
   return (
-    <View style={[styles.card, isSelected && styles.selected, style]}>
+    <View
+      style={[
+        styles.card,
+        !isCompact && styles.surface,
+        isSelected && styles.selected,
+        style,
+      ]}
+    >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <Touchable
         onPress={() => openTask(task.id)}
-        style={[styles.body, Boolean(leading) && styles.bodyAfterLeading]}
+        style={[
+          styles.body,
+          Boolean(leading) && styles.bodyAfterLeading,
+          isCompact && styles.compactBody,
+        ]}
         {...touchableProps}
       >
         <Text
@@ -47,7 +61,7 @@ export function TaskCard({
         >
           {task.title}
         </Text>
-        <TaskMeta task={task} {...meta} />
+        {!isCompact && <TaskMeta task={task} {...meta} />}
       </Touchable>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

@@ -7,6 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  findHandOffSender,
+  findResponsibleMember,
+} from '../../domain/taskMembers';
+import {
   getResponsibleUserId,
   isCarriedOver,
   isOpenTask,
@@ -43,13 +47,10 @@ export function TaskMeta({
     selectProjectById(state, task.projectId),
   );
 
-  const findOtherMember = (memberId: string | null) =>
-    project?.members.find(
-      member => member.userId === memberId && memberId !== userId,
-    );
-  const responsibleMember = findOtherMember(getResponsibleUserId(task));
-  const sender =
-    task.assigneeId === userId ? findOtherMember(task.assignedById) : undefined;
+  const isResponsible = getResponsibleUserId(task) === userId;
+  const responsibleMember =
+    !isResponsible && findResponsibleMember(task, project);
+  const sender = isResponsible && findHandOffSender(task, project);
   const reminderTime =
     task.reminderAt && isOpenTask(task)
       ? formatDayAndTime(task.reminderAt)

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Icon } from '../../components/Icon/Icon';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { sizes, type ColorName } from '../../theme';
+import { useStyles } from './ReviewChoices.styles';
+
+type Props = {
+  icon: LucideIcon;
+  label: string;
+  color?: ColorName;
+  /** Undefined disables the tile. */
+  onPress: (() => void) | undefined;
+};
+
+export function ChoiceTile({ icon, label, color, onPress }: Props): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable disabled={!onPress} onPress={onPress} style={styles.tile}>
+      <Icon icon={icon} color={color} size={sizes.iconLarge} />
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

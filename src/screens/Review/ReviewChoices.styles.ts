@@ -1,0 +1,17 @@
+import { createStyles, radius, sizes, spacing } from '../../theme';
+
+export const useStyles = createStyles(({ surfaces }) => ({
+  choices: { gap: spacing.sm },
+  transparent: { opacity: 0 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    ...surfaces.card,
+    flex: 1,
+    minHeight: sizes.controlLarge + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.group,
+  },
+}));

@@ -1,0 +1,17 @@
+import { createStyles, sizes, spacing, typography } from '../../theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  texts: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginLeft: -spacing.xs,
+  },
+  fields: { flex: 1, marginLeft: spacing.xxs },
+  // Centres the first line on the checkbox.
+  title: {
+    paddingVertical: (sizes.touchTarget - typography.heading.lineHeight) / 2,
+  },
+  notes: { minHeight: sizes.touchTarget, color: colors.onSurfaceVariant },
+  error: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  source: { alignItems: 'center' },
+}));

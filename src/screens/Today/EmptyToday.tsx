@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FirstPullState } from '../../components/FirstPullState/FirstPullState';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import {
+  selectHasFinishedFirstPull,
+  selectInboxCount,
+} from '../../redux/selectors';
+
+export function EmptyToday(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
+  const inboxCount = useAppSelector(selectInboxCount);
+
+  if (!hasFinishedFirstPull) {
+    return <FirstPullState />;
+  }
+  return (
+    <EmptyState
+      title={t('review.today.emptyTitle')}
+      message={t('review.today.emptyMessage')}
+    >
+      {inboxCount > 0 ? (
+        <Button
+          icon={Sunrise}
+          label={t('review.today.startReview', { count: inboxCount })}
+          onPress={() => navigation.navigate('Review')}
+        />
+      ) : (
+        <Button
+          variant="tonal"
+          label={t('review.today.openInbox')}
+          onPress={() => openTab('Inbox')}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,17 @@
+import { contentColumn, createStyles, spacing } from '../../theme';
+
+export const useStyles = createStyles(() => ({
+  screen: { flex: 1 },
+  list: { ...contentColumn, flexGrow: 1, paddingTop: spacing.lg },
+  carriedOverBar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  doneTitle: { paddingTop: spacing.md },
+  doneCard: { marginTop: -spacing.sm },
+}));
