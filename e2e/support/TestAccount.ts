@@ -1,5 +1,6 @@
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import type {
   Mutation,
   PullResponse,
@@ -11,6 +12,9 @@ import type {
 } from '../../src/services/generated';
 import { API_URL } from './environment';
 import { waitForCode } from './mailbox';
+
+// A reused connection can race the server's idle timeout and fail with "socket hang up".
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export const createEmailAddress = (name = 'user'): string =>
   `${name}@${randomUUID().slice(0, 8)}.example.com`;
