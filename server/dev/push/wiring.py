@@ -3,9 +3,12 @@
 from fastapi import FastAPI
 
 from dev.ports import Ports
+from dev.push.gateway import FakePushGateway
+from dev.push.router import router
 from sunup.core.clock import Clock
 from sunup.core.database import Database
-from sunup.push.services import PushServices, create_push_services
+from sunup.push.schemas import PushConfig
+from sunup.push.services import PushServices
 from sunup.services import Services
 from sunup.settings import Settings
 
@@ -17,8 +20,11 @@ def build_push_environment(ports: Ports) -> dict[str, str]:
 def create_dev_push_services(
     settings: Settings, clock: Clock, database: Database
 ) -> PushServices:
-    return create_push_services(settings, clock, database)
+    return PushServices(
+        gateway=FakePushGateway(database, settings),
+        config=PushConfig(vapid_public_key="development-key", apns_available=True),
+    )
 
 
 def add_push_routes(app: FastAPI, services: Services) -> None:
-    """Let development apps receive pushes from the development API."""
+    app.include_router(router)

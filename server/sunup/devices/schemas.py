@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from sunup.core.schemas import ApiModel, StorableText
+from sunup.push.schemas import ApnsToken, PushRegistration
 
 MAX_OCCURRENCE_KEY_LENGTH = 64
 MAX_REPORTED_KEYS = 5000
@@ -28,3 +29,12 @@ class DeviceReport(ApiModel):
     exact_alarms_allowed: bool
     scheduled_keys: OccurrenceKeys
     delivered_keys: OccurrenceKeys
+
+
+class DeviceRegistration(ApiModel):
+    platform: DevicePlatform
+    push: PushRegistration | None
+
+
+class ActivityTokenRequest(ApiModel):
+    activity_push_token: ApnsToken | None

@@ -1,3 +1,39 @@
-from sunup.jobs.definition import JobDefinition
+from datetime import timedelta
 
-PUSH_JOBS: tuple[JobDefinition, ...] = ()
+from celery.schedules import crontab
+from sqlalchemy import delete
+
+from sunup.jobs.definition import JobDefinition
+from sunup.push.leases import claim_deliveries
+from sunup.push.models import PushDeliveryRow
+from sunup.push.sender import attempt_deliveries
+from sunup.services import Services
+
+BATCH_SIZE = 500
+# One date's summary key can recur for 50 hours, across timezones and summary times.
+DELIVERY_RETENTION = timedelta(days=3)
+
+
+def send_due_pushes(services: Services) -> None:
+    with services.database.begin_transaction() as session:
+        deliveries = claim_deliveries(session, services.clock.now(), BATCH_SIZE)
+        if len(deliveries) == BATCH_SIZE:
+            # Another worker takes the next batch while this one sends. A failure to
+            # enqueue rolls the claims back.
+            services.job_queue.enqueue_job(send_due_pushes)
+    if deliveries:
+        attempt_deliveries(services, deliveries)
+
+
+def delete_old_deliveries(services: Services) -> None:
+    cutoff = services.clock.now() - DELIVERY_RETENTION
+    with services.database.begin_transaction() as session:
+        session.execute(
+            delete(PushDeliveryRow).where(PushDeliveryRow.occurred_at <= cutoff)
+        )
+
+
+PUSH_JOBS = (
+    JobDefinition(send_due_pushes),
+    JobDefinition(delete_old_deliveries, schedule=crontab(minute="43")),
+)

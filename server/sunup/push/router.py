@@ -1,3 +1,12 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-router = APIRouter(tags=["push"])
+from sunup.auth.dependencies import authenticate_request
+from sunup.http.dependencies import ServicesDep
+from sunup.push.schemas import PushConfig
+
+router = APIRouter(prefix="/push", tags=["push"])
+
+
+@router.get("/config", dependencies=[Depends(authenticate_request)])
+def get_push_config(services: ServicesDep) -> PushConfig:
+    return services.push.config

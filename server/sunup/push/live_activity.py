@@ -1,0 +1,40 @@
+from datetime import datetime, timedelta
+
+from sunup.focus.models import FocusSessionRow
+from sunup.focus.schemas import FocusPhase, FocusState
+from sunup.push.payloads import ActivityContentState, ActivityPayload
+
+BLOCKS_PER_CYCLE = 4
+
+
+def build_activity_payload(
+    focus_session: FocusSessionRow | None, now: datetime
+) -> ActivityPayload | None:
+    if focus_session is None:
+        return None
+    is_stopped = focus_session.state is FocusState.STOPPED
+    remaining_time = timedelta(seconds=focus_session.remaining_sec)
+    end_epoch_sec = int((focus_session.ends_at or now + remaining_time).timestamp())
+    return ActivityPayload(
+        event="end" if is_stopped else "update",
+        timestamp_epoch_sec=int(now.timestamp()),
+        content_state=ActivityContentState(
+            phase=focus_session.phase,
+            # The activity has no stopped state, and ignores a push it cannot decode.
+            state=FocusState.FINISHED if is_stopped else focus_session.state,
+            start_epoch_sec=end_epoch_sec - focus_session.duration_sec,
+            end_epoch_sec=end_epoch_sec,
+            remaining_sec=focus_session.remaining_sec,
+            duration_sec=focus_session.duration_sec,
+            block_number=get_block_number(focus_session),
+        ),
+    )
+
+
+def get_block_number(focus_session: FocusSessionRow) -> int:
+    """Return the number in its cycle of the current block, or else of the last one."""
+    block_count = focus_session.completed_focus_count
+    is_finished = focus_session.state is FocusState.FINISHED
+    if focus_session.phase is FocusPhase.FOCUS and not is_finished:
+        block_count += 1
+    return max(block_count - 1, 0) % BLOCKS_PER_CYCLE + 1

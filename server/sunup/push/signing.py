@@ -1,0 +1,17 @@
+"""APNs and Web Push both authenticate the server by an ES256 JWT."""
+
+from cryptography.hazmat.primitives.asymmetric.ec import (
+    SECP256R1,
+    EllipticCurvePrivateKey,
+)
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from pydantic import SecretStr
+
+SIGNING_ALGORITHM = "ES256"
+
+
+def load_private_key(pem: SecretStr) -> EllipticCurvePrivateKey:
+    key = load_pem_private_key(pem.get_secret_value().encode(), password=None)
+    if isinstance(key, EllipticCurvePrivateKey) and isinstance(key.curve, SECP256R1):
+        return key
+    raise ValueError("private key must be on the P-256 curve")
