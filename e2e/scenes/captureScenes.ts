@@ -12,10 +12,17 @@ async function typeCapture({ page, robin, t }: SceneContext, text: string) {
   await page.getByRole('textbox', { name: t('capture.inputLabel') }).fill(text);
 }
 
-async function openVoiceSheet({ page, robin, t }: SceneContext) {
+async function openVoiceSheet(
+  { page, robin, t }: SceneContext,
+  endReason: string | undefined,
+  expectedText: string,
+) {
   await openApp(page, robin);
+  await page.evaluate(reason => {
+    Object.assign(globalThis, { cannedSpeechEndReason: reason });
+  }, endReason);
   await page.getByRole('button', { name: t('capture.voice.title') }).click();
-  await page.getByRole('dialog').getByText('closes').waitFor();
+  await page.getByRole('dialog').getByText(expectedText).waitFor();
 }
 
 export const captureScenes: Scenes = {
@@ -50,11 +57,25 @@ export const captureScenes: Scenes = {
     await page.context().setOffline(true);
     await page.getByText(t('common.offline')).waitFor();
   },
-  'voice-listening': openVoiceSheet,
-  'voice-finished': async context => {
-    const { page, t } = context;
-    await openVoiceSheet(context);
-    await page.getByRole('button', { name: t('capture.voice.stop') }).click();
-    await page.getByText(t('capture.voice.status.finished')).waitFor();
-  },
+  'voice-listening': context => openVoiceSheet(context, undefined, 'closes'),
+  'voice-interrupted': context =>
+    openVoiceSheet(
+      context,
+      'interrupted',
+      context.t('capture.voice.status.interrupted'),
+    ),
+  'voice-nothing-heard': context =>
+    openVoiceSheet(
+      context,
+      'noSpeech',
+      context.t('capture.voice.status.noSpeech'),
+    ),
+  'voice-denied': context =>
+    openVoiceSheet(context, 'denied', context.t('capture.voice.deniedTitle')),
+  'voice-unavailable': context =>
+    openVoiceSheet(
+      context,
+      'unavailable',
+      context.t('capture.voice.unavailableTitle'),
+    ),
 };
