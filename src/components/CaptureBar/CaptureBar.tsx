@@ -3,17 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { omitTypedName } from '../../domain/capture/suggestNames';
 import { useCapture, type CaptureTarget } from '../../hooks/useCapture';
 import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
-import { spacing } from '../../theme';
 import { CaptureChips } from '../CaptureChips/CaptureChips';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { VoiceButton } from '../VoiceSheet/VoiceButton';
 import { useStyles } from './CaptureBar.styles';
+import { FloatingBar } from './FloatingBar';
 import { HighlightedInput } from './HighlightedInput';
 import { SuggestionList } from './SuggestionList';
 import { useCaptureDraft } from './useCaptureDraft';
@@ -57,90 +56,94 @@ export function CaptureBar({
   useKeyboardShortcuts({ n: requestFocus });
   useParserWarmUp();
 
+  // In a browser, a pressed button takes the focus.
+  const restoreFocus = () => inputRef.current?.focus();
+
   const saveDraft = () => {
     if (saveCapture({ ...target, source: 'typed' })) {
       draft.setText('');
       onSaved?.();
     }
-    // In a browser, a pressed button takes the focus.
-    inputRef.current?.focus();
+    restoreFocus();
+  };
+  const dismissReminder = () => {
+    draft.setDismissedPhrase(parsedCapture.reminderPhrase ?? '');
+    restoreFocus();
+  };
+  const acceptSuggestion = (name: string) => {
+    draft.acceptSuggestion(name);
+    restoreFocus();
+  };
+  const editTranscript = (transcript: string) => {
+    draft.setText(transcript);
+    requestFocus();
   };
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottomInset - spacing.sm }}
-      style={[styles.positioner, { bottom: bottomInset }]}
-    >
-      <View style={styles.column}>
-        <View style={styles.bar}>
-          {isEmpty && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={requestFocus}
-              style={styles.plus}
-            >
-              <Icon icon={Plus} color="onSurfaceVariant" />
-            </Pressable>
-          )}
-          <View style={[styles.content, !isEmpty && styles.contentWithText]}>
-            <HighlightedInput
-              ref={inputRef}
-              aria-label={t('capture.inputLabel')}
-              placeholder={placeholder}
-              value={draft.text}
-              tokens={parsedCapture.tokens}
-              returnKeyType="done"
-              submitBehavior="submit"
-              onChangeText={draft.setText}
-              onSelectionChange={event =>
-                draft.setCaretIndex(event.nativeEvent.selection.end)
-              }
-              onSubmitEditing={saveDraft}
-            />
-            {errorMessage ? (
-              <View style={styles.error}>
-                <ErrorText message={errorMessage} />
-              </View>
-            ) : null}
-            <CaptureChips
-              capture={omitTypedName(parsedCapture, draft.suggestions)}
-              onDismissReminder={() => {
-                draft.setDismissedPhrase(parsedCapture.reminderPhrase ?? '');
-                inputRef.current?.focus();
-              }}
-            />
-            {draft.suggestions && (
-              <SuggestionList
-                suggestions={draft.suggestions}
-                onSelect={name => {
-                  draft.acceptSuggestion(name);
-                  inputRef.current?.focus();
-                }}
-              />
-            )}
+    <FloatingBar bottomInset={bottomInset}>
+      {isEmpty && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestFocus}
+          style={styles.plus}
+        >
+          <Icon icon={Plus} color="onSurfaceVariant" />
+        </Pressable>
+      )}
+      <View
+        style={[
+          styles.content,
+          !isEmpty && styles.contentWithText,
+          draft.suggestions && styles.contentAboveSuggestions,
+        ]}
+      >
+        <HighlightedInput
+          ref={inputRef}
+          aria-label={t('capture.inputLabel')}
+          placeholder={placeholder}
+          value={draft.text}
+          tokens={parsedCapture.tokens}
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={draft.setText}
+          onSelectionChange={event =>
+            draft.setCaretIndex(event.nativeEvent.selection.end)
+          }
+          onSubmitEditing={saveDraft}
+        />
+        {errorMessage ? (
+          <View style={styles.error}>
+            <ErrorText message={errorMessage} />
           </View>
-          <View style={styles.button}>
-            {isEmpty ? (
-              <VoiceButton
-                target={target}
-                onSaved={onSaved}
-                onEdit={transcript => {
-                  draft.setText(transcript);
-                  requestFocus();
-                }}
-              />
-            ) : (
-              <IconButton
-                variant="primary"
-                icon={ArrowUp}
-                label={t('capture.addTask')}
-                onPress={saveDraft}
-              />
-            )}
-          </View>
-        </View>
+        ) : null}
+        <CaptureChips
+          capture={omitTypedName(parsedCapture, draft.suggestions)}
+          onDismissReminder={dismissReminder}
+        />
+        {draft.suggestions && (
+          <SuggestionList
+            suggestions={draft.suggestions}
+            onSelect={acceptSuggestion}
+          />
+        )}
       </View>
-    </KeyboardStickyView>
+      <View style={styles.button}>
+        {isEmpty ? (
+          <VoiceButton
+            target={target}
+            onSaved={onSaved}
+            onEdit={editTranscript}
+          />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={ArrowUp}
+            label={t('capture.addTask')}
+            onPress={saveDraft}
+          />
+        )}
+      </View>
+    </FloatingBar>
   );
 }

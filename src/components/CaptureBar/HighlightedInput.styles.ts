@@ -1,11 +1,13 @@
 import { createStyles, fonts, spacing, typography } from '../../theme';
 
 const MAX_LINE_COUNT = 5;
-const MAX_HEIGHT = MAX_LINE_COUNT * typography.body.lineHeight + 2 * spacing.lg;
+const MAX_HEIGHT = MAX_LINE_COUNT * typography.body.lineHeight + spacing.md;
 
 export const useStyles = createStyles(() => ({
-  text: { paddingVertical: spacing.lg },
-  viewport: { maxHeight: MAX_HEIGHT },
+  text: { paddingVertical: spacing.md },
+  viewport: { maxHeight: MAX_HEIGHT, marginVertical: spacing.xs },
+  // A reversed scroll container stays at its end as the text grows.
+  anchoredToEnd: { flexDirection: 'column-reverse' },
   boldToken: { fontFamily: fonts.bold },
   roundedToken: { borderRadius: spacing.xs },
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },

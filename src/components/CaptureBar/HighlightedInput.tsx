@@ -60,7 +60,7 @@ function BrowserInput({ value, tokens, ...inputProps }: Props): ReactNode {
   const hasTokens = tokens.length > 0;
 
   return (
-    <ScrollView style={styles.viewport}>
+    <ScrollView style={[styles.viewport, styles.anchoredToEnd]}>
       <Text aria-hidden style={[styles.text, !hasTokens && styles.hidden]}>
         {spans}
         {/* Gives an empty last line its height. */ '\u200B'}

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { NameSuggestions } from '../../domain/capture/suggestNames';
 import { ProjectNameChip } from '../CaptureChips/ProjectNameChip';
 import { TOKEN_APPEARANCE } from '../CaptureChips/tokenAppearance';
@@ -18,39 +18,40 @@ export function SuggestionList({
   const styles = useStyles();
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.suggestionList}
-      contentContainerStyle={styles.suggestions}
-    >
-      {names.map(name =>
-        kind === 'project' ? (
-          <ProjectNameChip
-            key={name}
-            name={name}
-            onPress={() => onSelect(name)}
-          />
-        ) : (
+    <View style={styles.suggestionRow}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.suggestions}
+      >
+        {names.map(name =>
+          kind === 'project' ? (
+            <ProjectNameChip
+              key={name}
+              name={name}
+              onPress={() => onSelect(name)}
+            />
+          ) : (
+            <Chip
+              key={name}
+              {...TOKEN_APPEARANCE.tag}
+              label={name}
+              onPress={() => onSelect(name)}
+            />
+          ),
+        )}
+        {newName ? (
           <Chip
-            key={name}
-            {...TOKEN_APPEARANCE.tag}
-            label={name}
-            onPress={() => onSelect(name)}
+            icon={Plus}
+            label={t(
+              kind === 'project' ? 'capture.newProject' : 'capture.newTag',
+              { name: newName },
+            )}
+            onPress={() => onSelect(newName)}
           />
-        ),
-      )}
-      {newName ? (
-        <Chip
-          icon={Plus}
-          label={t(
-            kind === 'project' ? 'capture.newProject' : 'capture.newTag',
-            { name: newName },
-          )}
-          onPress={() => onSelect(newName)}
-        />
-      ) : null}
-    </ScrollView>
+        ) : null}
+      </ScrollView>
+    </View>
   );
 }

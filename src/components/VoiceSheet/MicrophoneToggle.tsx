@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withRepeat,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import { durationsMs } from '../../theme';
@@ -27,26 +27,20 @@ export function MicrophoneToggle({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ringScale = useSharedValue(IDLE_SCALE);
+  const pulseScale = useSharedValue(1);
+  const openScale = useDerivedValue(() =>
+    withTiming(isListening ? 1 : IDLE_SCALE, { duration: durationsMs.long }),
+  );
   const ringStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: ringScale.get() }],
+    transform: [{ scale: openScale.get() * pulseScale.get() }],
   }));
 
   useEffect(() => {
-    const timing = { duration: durationsMs.long };
-    ringScale.set(
-      isListening
-        ? withSequence(
-            withTiming(1, timing),
-            withRepeat(
-              withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }),
-              -1,
-              true,
-            ),
-          )
-        : withTiming(IDLE_SCALE, timing),
+    const timing = { duration: PULSE_DURATION_MS };
+    pulseScale.set(
+      isListening ? withRepeat(withTiming(PULSE_SCALE, timing), -1, true) : 1,
     );
-  }, [isListening, ringScale]);
+  }, [isListening, pulseScale]);
 
   return (
     <View style={styles.microphone}>

@@ -40,6 +40,6 @@ export const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   outerRing: { inset: 0, opacity: 0.5 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1, minWidth: '40%' },
+  actions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1 },
 }));

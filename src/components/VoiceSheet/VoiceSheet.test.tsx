@@ -118,7 +118,7 @@ describe('the voice sheet', () => {
   it.each([
     ['noSpeech', 'Nothing heard'],
     ['finished', 'Nothing heard'],
-    ['unavailable', 'Voice isn’t available here'],
+    ['unavailable', 'Voice isn’t available'],
     ['denied', 'Sunup can’t hear you'],
   ])('explains a silent session that ends as %s', async (reason, message) => {
     const { endSession } = await openSheet();

@@ -42,16 +42,24 @@ export function EmptyInbox(): ReactNode {
       title={t('capture.inbox.emptyTitle')}
       message={t('capture.inbox.emptyMessage')}
     >
-      <View style={styles.address}>
-        <Text selectable variant="label" style={styles.addressText}>
-          {user.inboxAddress}
-        </Text>
-        <IconButton
-          variant="tonal"
-          icon={Copy}
-          label={t('capture.inbox.copyAddress')}
-          onPress={() => copyText(user.inboxAddress)}
-        />
+      <View style={styles.addressRow}>
+        <View style={styles.address}>
+          <Text
+            selectable
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant="label"
+            style={styles.addressText}
+          >
+            {user.inboxAddress}
+          </Text>
+          <IconButton
+            variant="tonal"
+            icon={Copy}
+            label={t('capture.inbox.copyAddress')}
+            onPress={() => copyText(user.inboxAddress)}
+          />
+        </View>
       </View>
     </EmptyState>
   );

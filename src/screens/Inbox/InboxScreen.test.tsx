@@ -126,7 +126,7 @@ describe('an Inbox without tasks', () => {
 
     await renderApp({ services });
 
-    expect(screen.getByText('Can’t load your tasks yet')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t load your tasks')).toBeOnTheScreen();
   });
 });
 
