@@ -5,6 +5,7 @@ import os
 import signal
 from contextlib import ExitStack
 
+from dev.commands import build_dev_commands
 from dev.demo.seed import (
     DEMO_DOMAIN,
     DEMO_NAMES,
@@ -14,21 +15,14 @@ from dev.demo.seed import (
     has_demo_accounts,
 )
 from dev.environment import (
-    LOOPBACK_HOST,
     build_environment,
     get_database_url,
     get_redis_url,
 )
 from dev.ephemeral import create_ephemeral_storage
 from dev.mailbox.server import run_mailbox
-from dev.ports import Ports, build_ports
-from dev.processes import (
-    build_process_arguments,
-    is_port_open,
-    run_processes,
-    supervise_processes,
-    wait_for_port,
-)
+from dev.ports import LOOPBACK_HOST, Ports, build_ports, is_port_open
+from dev.processes import ProcessSupervisor
 from dev.services import create_dev_services
 from dev.storage import (
     check_redis,
@@ -111,12 +105,14 @@ def main() -> None:
         seed_database()
 
         stack.enter_context(run_mailbox(ports))
-        processes = stack.enter_context(
-            run_processes(build_process_arguments(ports, arguments.host), environment)
-        )
-        wait_for_port(ports.api, processes)
+        commands = build_dev_commands(ports, arguments.host)
+        supervisor = ProcessSupervisor(commands, environment)
+        stack.callback(supervisor.close)
+        supervisor.start_all()
+        supervisor.wait_for_port(ports.api)
+        supervisor.wait_for_port(ports.inbound_smtp)
         print_addresses(ports)
-        supervise_processes(processes)
+        supervisor.wait_for_failure()
 
 
 if __name__ == "__main__":

@@ -3,13 +3,12 @@
 import logging
 import sys
 
-import uvicorn
-
 from dev.demo.router import router as demo_router
 from dev.identity.wiring import add_identity_routes
 from dev.push.wiring import add_push_routes
 from dev.services import create_dev_services
 from sunup.app import create_app
+from sunup.http.server import serve_app
 from sunup.inbound_mail.receiver import run_receiver
 from sunup.jobs.worker import create_celery_app
 from sunup.services import Services
@@ -20,7 +19,7 @@ def run_api(services: Services, host: str, port: int) -> None:
     app.include_router(demo_router)
     add_identity_routes(app, services)
     add_push_routes(app, services)
-    uvicorn.run(app, host=host, port=port, log_config=None, timeout_graceful_shutdown=2)
+    serve_app(app, host, port)
 
 
 def main() -> None:
@@ -34,11 +33,11 @@ def main() -> None:
             run_api(services, host, int(port))
         case ["celery", *arguments]:
             create_celery_app(services).start(arguments)
-        case ["inbound-mail"]:
+        case ["inbound_mail"]:
             run_receiver(services)
         case _:
             raise SystemExit(
-                "expected: api <host> <port> | celery <arguments> | inbound-mail"
+                "expected: api <host> <port> | celery <arguments> | inbound_mail"
             )
 
 

@@ -3,10 +3,8 @@
 import os
 
 from dev.identity.wiring import build_identity_environment
-from dev.ports import Ports
-from dev.push.wiring import build_push_environment
+from dev.ports import LOOPBACK_HOST, Ports
 
-LOOPBACK_HOST = "127.0.0.1"
 UNLIMITED_RATE = "1000000/hour"
 
 
@@ -39,5 +37,4 @@ def build_environment(ports: Ports) -> dict[str, str]:
         "CODE_REQUESTS_PER_IP": UNLIMITED_RATE,
         "SIGN_IN_ATTEMPTS_PER_IP": UNLIMITED_RATE,
         **build_identity_environment(ports),
-        **build_push_environment(ports),
     }

@@ -8,6 +8,7 @@ from sunup.focus import models as focus_models
 from sunup.identities import models as identity_models
 from sunup.inbound_mail import models as inbound_mail_models
 from sunup.projects import models as project_models
+from sunup.push import models as push_models
 from sunup.reminders import models as reminder_models
 from sunup.sharing import models as sharing_models
 from sunup.sync import models as sync_models
@@ -23,6 +24,7 @@ MODEL_MODULES = (
     identity_models,
     inbound_mail_models,
     project_models,
+    push_models,
     reminder_models,
     sharing_models,
     sync_models,

@@ -18,8 +18,7 @@ from sunup.bootstrap import create_services
 from sunup.core.database import Database
 from sunup.core.hashing import SecretHasher
 from sunup.models import metadata
-from sunup.settings import Settings
-from tests.support.factories import add_member, create_account
+from tests.support.factories import add_member, build_settings, create_account
 from tests.support.fakes import FakeClock, FakeJobQueue, FakeMailbox
 
 
@@ -53,11 +52,11 @@ def settings(database_url):
         "DATABASE_URL": database_url,
         "REDIS_KEY_PREFIX": f"sunup_test_{uuid4().hex}",
     }
-    with pytest.MonkeyPatch.context() as patch:
-        for name, value in environment.items():
-            patch.setenv(name, value)
-        settings = Settings(auth=AuthSettings.model_construct(), extra_cors_origins=[])
-    yield settings
+    production_defaults = {
+        "auth": AuthSettings.model_construct(),
+        "extra_cors_origins": [],
+    }
+    yield build_settings(environment).model_copy(update=production_defaults)
     delete_redis_keys(environment["REDIS_URL"], environment["REDIS_KEY_PREFIX"])
 
 

@@ -12,9 +12,8 @@ from fastapi import FastAPI
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader
 
-from dev.environment import LOOPBACK_HOST
 from dev.mailbox.store import MessageStore
-from dev.ports import Ports
+from dev.ports import LOOPBACK_HOST, Ports
 
 MAX_MESSAGES_ON_PAGE = 20
 

@@ -2,7 +2,6 @@
 
 from fastapi import FastAPI
 
-from dev.ports import Ports
 from dev.push.gateway import FakePushGateway
 from dev.push.router import router
 from sunup.core.clock import Clock
@@ -11,10 +10,6 @@ from sunup.push.schemas import PushConfig
 from sunup.push.services import PushServices
 from sunup.services import Services
 from sunup.settings import Settings
-
-
-def build_push_environment(ports: Ports) -> dict[str, str]:
-    return {}
 
 
 def create_dev_push_services(

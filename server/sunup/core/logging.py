@@ -2,6 +2,7 @@ import logging
 import traceback
 from types import TracebackType
 
+from pythonjsonlogger.core import LogData
 from pythonjsonlogger.json import JsonFormatter
 from typing_extensions import override
 
@@ -18,6 +19,15 @@ class RedactingJsonFormatter(JsonFormatter):
     def formatException(self, ei: ExceptionInfo) -> str:
         exception_type, _, stack = ei
         return "".join([*traceback.format_tb(stack), repr(exception_type)])
+
+    @override
+    def process_log_record(self, log_data: LogData) -> LogData:
+        # Celery repeats a failed job's exception in its message and in `data`.
+        if job := log_data.pop("data", None):
+            log_data["message"] = (
+                f"job {job.get('name')} {job.get('description', 'ran')}"
+            )
+        return log_data
 
 
 def configure_logging() -> None:

@@ -17,6 +17,8 @@ from sunup.sharing.jobs import SHARING_JOBS
 from sunup.sync.jobs import SYNC_JOBS
 from sunup.tasks.jobs import TASK_JOBS
 
+WORKER_THREAD_COUNT = 4
+
 JOBS = (
     *AUTH_JOBS,
     *IDENTITY_JOBS,
@@ -36,6 +38,9 @@ def create_celery_app(services: Services) -> Celery:
         # The schedule is fixed in code, so beat needs no state file.
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
+        # Jobs wait on I/O, and threads can share the connection pools of `services`.
+        worker_pool="threads",
+        worker_concurrency=WORKER_THREAD_COUNT,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,

@@ -1,5 +1,6 @@
 from sunup.core.errors import NotFoundError
 from sunup.projects.access import load_accessible_projects
+from sunup.reminders.summary_schedule import schedule_next_summary
 from sunup.sync.merge import Edit, merge_fields, select_winning_fields
 from sunup.sync.models import EntityType
 from sunup.sync.transaction import WriteTransaction
@@ -19,6 +20,7 @@ def apply_user_update(transaction: WriteTransaction, edit: Edit[UserFields]) -> 
 
     if fields.keys() & SUMMARY_SCHEDULE_FIELDS:
         transaction.events.schedule_changed_user_ids.add(user.id)
+        schedule_next_summary(transaction.session, user, transaction.now)
     if "display_name" in fields:
         # A project embeds the names of its members.
         for project_id, project in load_accessible_projects(

@@ -1,10 +1,18 @@
+import os
+from unittest.mock import patch
 from uuid import UUID
 
 from sunup.auth.sessions import create_session
 from sunup.projects.service import join_project
+from sunup.settings import load_settings
 from sunup.sync.transaction import begin_write
 from sunup.users.service import get_or_create_user
 from tests.support.account import Account
+
+
+def build_settings(environment):
+    with patch.dict(os.environ, environment, clear=True):
+        return load_settings()
 
 
 def create_account(services, client, email, **profile):
