@@ -1,0 +1,70 @@
+"""Substring search that ignores case and accents.
+
+It scans the user's tasks, because a trigram index would slow down every task write.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    and_,
+    case,
+    func,
+    literal,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.orm import Session
+
+from sunup.projects.models import ProjectRow
+from sunup.sync.visibility import is_project_visible, is_tag_visible
+from sunup.tags.models import TagRow
+from sunup.tasks.models import TaskRow, TaskTagsRow
+
+
+def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
+    """Upper case is used because, unlike lower case, it merges σ and ς."""
+    unaccented_text = func.unaccent(func.normalize(text, literal_column("NFKC")))
+    is_ascii = func.octet_length(text) == func.length(text)
+    return func.upper(case((is_ascii, text), else_=unaccented_text), type_=Text)
+
+
+def has_any_tag(user_id: UUID, tag_ids: Select[UUID]) -> ColumnElement[bool]:
+    return TaskRow.id.in_(
+        select(TaskTagsRow.task_id).where(
+            TaskTagsRow.user_id == user_id,
+            TaskTagsRow.tag_ids.overlap(func.array(tag_ids.scalar_subquery())),
+        )
+    )
+
+
+def matches_word(user_id: UUID, folded_word: str) -> ColumnElement[bool]:
+    def contains_word(text: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
+        # Unlike LIKE, strpos gives % and _ no meaning.
+        return func.strpos(fold_text(text), folded_word) > 0
+
+    project_ids = select(ProjectRow.id).where(
+        is_project_visible(user_id), contains_word(ProjectRow.name)
+    )
+    tag_ids = select(TagRow.id).where(
+        is_tag_visible(user_id), contains_word(TagRow.name)
+    )
+    return or_(
+        TaskRow.project_id.in_(project_ids),
+        has_any_tag(user_id, tag_ids),
+        contains_word(TaskRow.title),
+        contains_word(TaskRow.notes),
+    )
+
+
+def build_search_condition(
+    session: Session, user_id: UUID, query: str
+) -> ColumnElement[bool]:
+    """Every word of `query` must occur in the title, notes, project or a tag."""
+    folded_query = session.scalars(select(fold_text(literal(query, Text)))).one()
+    return and_(true(), *(matches_word(user_id, word) for word in folded_query.split()))
