@@ -28,7 +28,7 @@ from sunup.tasks.models import TaskRow, TaskTagsRow
 
 
 def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
-    """Upper case is used because, unlike lower case, it merges σ and ς."""
+    """Upper case is used because the Greek sigma has two lower-case forms."""
     unaccented_text = func.unaccent(func.normalize(text, literal_column("NFKC")))
     is_ascii = func.octet_length(text) == func.length(text)
     return func.upper(case((is_ascii, text), else_=unaccented_text), type_=Text)
