@@ -75,7 +75,9 @@ def authenticate_connection(services: Services, token: str) -> AssistantConnecti
             select(AssistantConnectionRow).filter_by(token_hash=hash_token(token))
         )
         if connection is None:
-            raise UnauthorizedError("bearer token is not an active assistant token")
+            raise UnauthorizedError(
+                "unauthorized: assistant token is unknown or revoked"
+            )
         last_used_at = connection.last_used_at
         if last_used_at is None or now - last_used_at >= LAST_USE_RESOLUTION:
             session.execute(

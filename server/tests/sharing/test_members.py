@@ -130,3 +130,13 @@ def test_removing_a_non_member_is_not_found(owner, stranger, shared_project_id):
     response = remove_member(owner, shared_project_id, stranger)
 
     assert get_error(response) == (404, "notFound")
+
+
+def test_member_cannot_remove_another_member(
+    services, member, stranger, shared_project_id
+):
+    add_member(services, shared_project_id, stranger)
+
+    response = remove_member(member, shared_project_id, stranger)
+
+    assert get_error(response) == (403, "forbidden")
