@@ -4,7 +4,6 @@ import pytest
 
 from sunup.assistants.mcp_endpoint import CALLS_PER_CONNECTION
 from tests.support.assistant import Assistant
-from tests.support.results import get_error
 
 
 def test_only_the_tools_in_scope_are_listed(client, owner):
@@ -48,7 +47,12 @@ def test_601st_call_of_a_minute_is_refused(services, assistant):
         )
     assistant.call_tool("find_tasks")
 
-    assert get_error(assistant.send_tool_call("find_tasks")) == (429, "rateLimited")
+    response = assistant.send_tool_call("find_tasks")
+
+    assert (response.status_code, response.json()["error"]["message"]) == (
+        429,
+        "calls_per_connection exceeds the limit of 600/minute",
+    )
 
 
 @pytest.mark.parametrize(

@@ -83,7 +83,7 @@ def call_route(client, mailbox, owner, owner_data):
 
 def test_every_route_has_a_case(app, client):
     routes = {
-        f"{method} {route.path or route.original_route.path}"
+        f"{method} {route.path}"
         for route in iter_route_contexts(app.routes)
         for method in route.methods or ["WEBSOCKET"]
         if method != "HEAD"
