@@ -12,6 +12,7 @@ from sqlalchemy import (
     Text,
     and_,
     case,
+    collate,
     func,
     literal,
     literal_column,
@@ -28,10 +29,16 @@ from sunup.tasks.models import TaskRow, TaskTagsRow
 
 
 def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
-    """Upper case is used because the Greek sigma has two lower-case forms."""
+    """Convert to upper case, because the Greek sigma has two lower-case forms.
+
+    The explicit collations make the result independent of the database's locale.
+    """
     unaccented_text = func.unaccent(func.normalize(text, literal_column("NFKC")))
     is_ascii = func.octet_length(text) == func.length(text)
-    return func.upper(case((is_ascii, text), else_=unaccented_text), type_=Text)
+    return case(
+        (is_ascii, func.upper(collate(text, "C"))),
+        else_=collate(func.upper(collate(unaccented_text, "und-x-icu")), "C"),
+    )
 
 
 def has_any_tag(user_id: UUID, tag_ids: Select[UUID]) -> ColumnElement[bool]:
