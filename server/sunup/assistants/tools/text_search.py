@@ -33,7 +33,12 @@ def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
 
     The explicit collations make the result independent of the database's locale.
     """
-    unaccented_text = func.unaccent(func.normalize(text, literal_column("NFKC")))
+    # Both CASE expressions only skip work: normalising is the slowest step by far.
+    normalized_text = case(
+        (func.is_normalized(text, "NFKC"), text),
+        else_=func.normalize(text, literal_column("NFKC")),
+    )
+    unaccented_text = func.unaccent(normalized_text)
     is_ascii = func.octet_length(text) == func.length(text)
     return case(
         (is_ascii, func.upper(collate(text, "C"))),
