@@ -8,7 +8,7 @@ def add_task(assistant, title="Call plumber", **arguments):
 
 
 def test_task_reaches_the_users_inbox(owner, assistant):
-    add_task(assistant, " Call #1 plumber @3pm ")
+    add_task(assistant, " Call #1\nplumber  @3pm ")
 
     [task] = owner.list_tasks()
     assert (task["title"], task["status"], task["source"]) == (
@@ -64,6 +64,21 @@ def test_existing_names_match_in_any_case_and_width(owner, assistant):
     task = add_task(assistant, project=" ＨＯＭＥ ", tags=["Errand"])
 
     assert (task["project"], task["tags"]) == ("Home", ["errand"])
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_name"),
+    [("#home", "Home"), ("#general", "#general"), ("#Trip", "Trip"), ("#1", "#1")],
+)
+def test_project_may_be_written_as_a_token(owner, assistant, name, expected_name):
+    for existing_name in ("Home", "general", "#general"):
+        owner.create_project(existing_name)
+
+    assert add_task(assistant, project=name)["project"] == expected_name
+
+
+def test_tag_may_be_written_as_a_token(assistant):
+    assert add_task(assistant, tags=["@errand", "errand"])["tags"] == ["errand"]
 
 
 def test_joined_project_matches_by_name(client, owner, member, shared_project_id):

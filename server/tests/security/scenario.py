@@ -1,4 +1,4 @@
-"""A user with one of everything, among the callers who must not reach it."""
+"""Creates one entity of each kind for a user."""
 
 from dataclasses import dataclass
 from uuid import uuid4

@@ -15,7 +15,7 @@ IDENTITY_SUBJECT = "google-subject"
 
 @pytest.fixture
 def personal_values(client, database, mailbox, owner, member, owner_data):
-    """Entangles the owner with the member, and returns what identifies the owner."""
+    """Adds rows that name both users, and returns the values that identify `owner`."""
     joined_project_id = member.create_project("Garden")
     accept_invite(owner, create_invite(mailbox, member, joined_project_id, owner.email))
     create_invite(mailbox, member, member.create_project("Trip"), owner.email)

@@ -1,4 +1,4 @@
-"""Aims every mutation type at the owner's entities, as each other caller."""
+"""Sends every mutation type for the owner's entities, as each other caller."""
 
 import pytest
 

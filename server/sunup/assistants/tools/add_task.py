@@ -23,19 +23,19 @@ MAX_TAGS_PER_CALL = 50
 
 class AddTaskArguments(ToolArguments):
     title: TaskTitle = Field(
-        description="What to do, in the user's words. It is stored as written: use "
+        description="What to do, in the user's words. It is not parsed: use "
         "the other parameters for the project, tags and dates."
     )
     notes: TaskNotes | None = Field(default=None, description="Details, as plain text.")
     project: ProjectName | None = Field(
         default=None,
-        description="A project's name, without '#'. It is created if the user has "
-        "none of that name. The members of a shared project can read its tasks.",
+        description="A project's name. It is created if the user has none of that "
+        "name. The members of a shared project can read its tasks.",
     )
     tags: list[TagName] = Field(
         default=[],
         max_length=MAX_TAGS_PER_CALL,
-        description="Tag names, without '@'. Missing tags are created.",
+        description="Tag names. Missing tags are created.",
     )
     scheduled_date: ScheduledDateParameter = None
     reminder_at: ReminderParameter = None
@@ -49,7 +49,9 @@ def add_task(
     services: Services, caller: Caller, arguments: AddTaskArguments
 ) -> AddTaskResult:
     fields = TaskFields(
-        title=arguments.title, notes=arguments.notes, source=TaskSource.ASSISTANT
+        title=" ".join(arguments.title.split()),
+        notes=arguments.notes,
+        source=TaskSource.ASSISTANT,
     ) | build_schedule_fields(caller, arguments.scheduled_date, arguments.reminder_at)
     with begin_write(services, caller.user_id) as transaction:
         if project_name := arguments.project:

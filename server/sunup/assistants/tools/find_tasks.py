@@ -2,26 +2,25 @@ from uuid import UUID
 
 from mcp.types import ToolAnnotations
 from pydantic import Field
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import Session
 
 from sunup.assistants.schemas import AssistantScope
 from sunup.assistants.tools.caller import Caller
 from sunup.assistants.tools.definition import ToolArguments, ToolDefinition, ToolResult
-from sunup.assistants.tools.names import find_project_ids
+from sunup.assistants.tools.names import find_project_ids, find_tag_id
 from sunup.assistants.tools.pagination import load_task_page
 from sunup.assistants.tools.task_summaries import (
     NOTES_PREVIEW_LENGTH,
     TaskSummary,
     load_task_summaries,
 )
-from sunup.assistants.tools.text_search import build_search_condition, has_any_tag
+from sunup.assistants.tools.text_search import build_search_condition, has_matching_tag
 from sunup.assistants.tools.views import TaskView, is_in_view
 from sunup.core.errors import NotFoundError
 from sunup.core.schemas import CalendarDate, StorableText
 from sunup.projects.schemas import ProjectName
 from sunup.services import Services
-from sunup.sync.named_entities import find_by_name
 from sunup.sync.visibility import is_task_visible
 from sunup.tags.models import TagRow
 from sunup.tags.schemas import TagName
@@ -106,10 +105,10 @@ def build_filters(
             raise NotFoundError("project: the user has no project of this name")
         filters.append(TaskRow.project_id.in_(project_ids))
     if arguments.tag:
-        tag = find_by_name(session, TagRow, user_id, arguments.tag)
-        if tag is None:
+        tag_id = find_tag_id(session, user_id, arguments.tag)
+        if tag_id is None:
             raise NotFoundError("tag: the user has no tag of this name")
-        filters.append(has_any_tag(user_id, select(TagRow.id).filter_by(id=tag.id)))
+        filters.append(has_matching_tag(user_id, TagRow.id == tag_id))
     if arguments.scheduled_from:
         filters.append(TaskRow.scheduled_date >= arguments.scheduled_from)
     if arguments.scheduled_to:

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, Field
+from pydantic import BeforeValidator, Field, WithJsonSchema
 
 from sunup.assistants.tools.caller import Caller
 from sunup.core.errors import InvalidRequestError
@@ -20,6 +20,11 @@ def require_time_of_day(value: object) -> object:
     return value
 
 
+# The schema omits the date-time format, which would demand an offset.
+LocalDateTime = Annotated[
+    datetime, BeforeValidator(require_time_of_day), WithJsonSchema({"type": "string"})
+]
+
 ScheduledDateParameter = Annotated[
     CalendarDate | RelativeDay | None,
     Field(
@@ -28,7 +33,7 @@ ScheduledDateParameter = Annotated[
     ),
 ]
 ReminderParameter = Annotated[
-    Annotated[datetime, BeforeValidator(require_time_of_day)] | None,
+    LocalDateTime | None,
     Field(
         description="When to notify: a future ISO 8601 date and time. Without a UTC "
         "offset, as in 2030-01-31T09:00, it is in the user's timezone."

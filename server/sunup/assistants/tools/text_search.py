@@ -7,7 +7,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Select,
     SQLColumnExpression,
     Text,
     and_,
@@ -46,7 +45,10 @@ def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
     )
 
 
-def has_any_tag(user_id: UUID, tag_ids: Select[UUID]) -> ColumnElement[bool]:
+def has_matching_tag(
+    user_id: UUID, tag_condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    tag_ids = select(TagRow.id).where(is_tag_visible(user_id), tag_condition)
     return TaskRow.id.in_(
         select(TaskTagsRow.task_id).where(
             TaskTagsRow.user_id == user_id,
@@ -63,12 +65,9 @@ def matches_word(user_id: UUID, folded_word: str) -> ColumnElement[bool]:
     project_ids = select(ProjectRow.id).where(
         is_project_visible(user_id), contains_word(ProjectRow.name)
     )
-    tag_ids = select(TagRow.id).where(
-        is_tag_visible(user_id), contains_word(TagRow.name)
-    )
     return or_(
         TaskRow.project_id.in_(project_ids),
-        has_any_tag(user_id, tag_ids),
+        has_matching_tag(user_id, contains_word(TagRow.name)),
         contains_word(TaskRow.title),
         contains_word(TaskRow.notes),
     )
