@@ -59,7 +59,7 @@ def release_tasks(
     is_open = TaskRow.status.in_(OPEN_STATUSES)
     overwrite_tasks(
         transaction,
-        and_(condition, is_open, RESPONSIBLE_USER_ID.in_([user_id])),
+        and_(condition, is_open, RESPONSIBLE_USER_ID == user_id),
         {"status": TaskStatus.INBOX, "scheduled_date": None},
     )
     overwrite_tasks(

@@ -60,7 +60,7 @@ async def test_connected_client_is_refused_after_revocation(
     async with connect_client() as mcp_client:
         owner.send_request("DELETE", f"/assistants/{assistant.id}")
 
-        with pytest.raises(MCPError, match="^unauthorized"):
+        with pytest.raises(MCPError, match=r"^unauthorized"):
             await mcp_client.call_tool("add_task", {"title": "Call plumber"})
 
     assert owner.list_tasks() == []

@@ -11,7 +11,6 @@ from sqlalchemy import (
     Text,
     and_,
     case,
-    collate,
     func,
     literal,
     literal_column,
@@ -40,8 +39,8 @@ def fold_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
     unaccented_text = func.unaccent(normalized_text)
     is_ascii = func.octet_length(text) == func.length(text)
     return case(
-        (is_ascii, func.upper(collate(text, "C"))),
-        else_=collate(func.upper(collate(unaccented_text, "und-x-icu")), "C"),
+        (is_ascii, func.upper(text.collate("C"))),
+        else_=func.upper(unaccented_text.collate("und-x-icu")).collate("C"),
     )
 
 

@@ -14,7 +14,7 @@ TaskView = Literal[
 
 
 def is_in_view(view: TaskView, caller: Caller) -> ColumnElement[bool]:
-    is_responsible = RESPONSIBLE_USER_ID.in_([caller.user_id])
+    is_responsible = RESPONSIBLE_USER_ID == caller.user_id
     is_scheduled = and_(is_responsible, TaskRow.status == TaskStatus.SCHEDULED)
     conditions: dict[TaskView, ColumnElement[bool]] = {
         "open": TaskRow.status.in_(OPEN_STATUSES),
