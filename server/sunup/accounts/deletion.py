@@ -29,7 +29,7 @@ def delete_user(services: Services, user_id: UUID) -> None:
         user = session.get_one(UserRow, user_id)
         remove_actor_from_projects(transaction)
         mails = build_deletion_mails(session, user, transaction.events.deleted_projects)
-        # Before the commit, so that a queue outage cannot lose a token unrevoked.
+        # Before the commit: a queue outage then fails the request and keeps the token.
         enqueue_token_revocations(services, session, user_id)
         session.execute(delete(InviteRow).filter_by(email=user.email))
         session.execute(delete(SignInCodeRow).filter_by(email=user.email))
@@ -49,10 +49,19 @@ def delete_user(services: Services, user_id: UUID) -> None:
 def remove_actor_from_projects(transaction: WriteTransaction) -> None:
     """Make the changes that other members must pull, which a cascade would not log."""
     session, user_id = transaction.session, transaction.actor_id
+    projects = load_accessible_projects(session, user_id)
+    private_project_ids = [
+        project_id
+        for project_id, project in projects.items()
+        if project.member_ids == {user_id}
+    ]
+    # Nobody else reads these tasks, and deleting them without logging is much faster.
+    session.execute(delete(TaskRow).where(TaskRow.project_id.in_(private_project_ids)))
+
     has_project = TaskRow.project_id.is_not(None)
     delete_tasks(transaction, and_(has_project, TaskRow.owner_id == user_id))
     release_tasks(transaction, user_id, has_project)
-    for project_id, project in load_accessible_projects(session, user_id).items():
+    for project_id, project in projects.items():
         if project.owner_id == user_id:
             delete_project(transaction, session.get_one(ProjectRow, project_id))
         else:

@@ -7,7 +7,6 @@ import jwt
 from pydantic import BaseModel
 
 from sunup.core.clock import Clock
-from sunup.identities.schemas import AppleClientConfig
 from sunup.identities.settings import APPLE_KEY_ALGORITHM
 from sunup.identities.verifier import PROVIDER_TIMEOUT_SEC, TokenVerifier
 from sunup.settings import Settings
@@ -36,23 +35,21 @@ class AppleProvider:
         api_url: str,
     ) -> None:
         identity = settings.identity
-        self.client_config = AppleClientConfig(
-            service_id=identity.apple_service_id, redirect_uri=settings.web_url
-        )
         self.verifier = TokenVerifier(
             key_client,
             issuers=[APPLE_ISSUER],
             audiences=[identity.apple_bundle_id, identity.apple_service_id],
         )
         self._settings = identity
+        self._redirect_uri = settings.web_url
         self._clock = clock
         self._api_url = api_url
 
     def exchange_code(self, code: AppleGrant) -> AppleGrant:
         """Return the refresh token for `code`, which works once, for five minutes."""
         fields = {"grant_type": "authorization_code", "code": code.secret}
-        if code.client_id == self.client_config.service_id:
-            fields["redirect_uri"] = self.client_config.redirect_uri
+        if code.client_id == self._settings.apple_service_id:
+            fields["redirect_uri"] = self._redirect_uri
         tokens = self._post_form("token", code.client_id, fields).json()
         return AppleGrant(client_id=code.client_id, secret=tokens["refresh_token"])
 

@@ -2,11 +2,7 @@ from fastapi import APIRouter
 
 from sunup.auth.schemas import SessionResponse
 from sunup.http.dependencies import ClientIpDep, ServicesDep
-from sunup.identities.schemas import (
-    AppleSignInRequest,
-    GoogleSignInRequest,
-    IdentityProviders,
-)
+from sunup.identities.schemas import AppleSignInRequest, GoogleSignInRequest
 from sunup.identities.sign_in import (
     authenticate_apple_token,
     authenticate_google_token,
@@ -14,15 +10,6 @@ from sunup.identities.sign_in import (
 )
 
 router = APIRouter(prefix="/auth", tags=["identities"])
-
-
-@router.get("/providers")
-def get_identity_providers(services: ServicesDep) -> IdentityProviders:
-    apple, google = services.identity.apple, services.identity.google
-    return IdentityProviders(
-        apple=apple.client_config if apple else None,
-        google=google.client_config if google else None,
-    )
 
 
 @router.post("/apple")

@@ -35,20 +35,3 @@ class GoogleSignInRequest(IdentitySignInRequest):
     """A token issued to the web client needs `nonce`, hashed as for Apple."""
 
     nonce: Credential | None = None
-
-
-class AppleClientConfig(ApiModel):
-    service_id: str
-    redirect_uri: str
-
-
-class GoogleClientConfig(ApiModel):
-    web_client_id: str
-    ios_client_id: str
-
-
-class IdentityProviders(ApiModel):
-    """A provider that the server has no settings for is null."""
-
-    apple: AppleClientConfig | None
-    google: GoogleClientConfig | None

@@ -19,13 +19,3 @@ def test_partial_settings_name_the_missing_variable():
 def test_invalid_private_key_is_refused():
     with pytest.raises(ValidationError, match="must be the PEM text of a P-256 key"):
         IdentitySettings(apple_sign_in_private_key="AuthKey.p8")
-
-
-def test_clients_can_read_the_public_settings(client):
-    assert client.get("/auth/providers").json() == {
-        "apple": {"serviceId": "app.sunup.web", "redirectUri": "http://localhost:5173"},
-        "google": {
-            "webClientId": "web.google.sunup.example",
-            "iosClientId": "ios.google.sunup.example",
-        },
-    }

@@ -9,7 +9,6 @@ from tests.support.sharing import create_invite
 PUBLIC_ROUTES = {
     "GET /health",
     "GET /openapi.json",
-    "GET /auth/providers",
     "POST /auth/code",
     "POST /auth/verify",
     "POST /auth/password",
