@@ -10,6 +10,16 @@ from tests.support.sharing import SentInvite, create_invite
 # Occurs in all the text that only its author may read.
 PRIVATE_TEXT = "confidential"
 
+DEVICE_REGISTRATION = {
+    "platform": "android",
+    "push": {
+        "transport": "webPush",
+        "endpoint": f"https://push.sunup.example/{PRIVATE_TEXT}",
+        "p256dh": "public-key",
+        "auth": "secret",
+    },
+}
+
 FOCUS_FIELDS = {
     "deviceId": "00000000-0000-4000-8000-000000000001",
     "phase": "focus",
@@ -37,9 +47,7 @@ def create_user_data(services, client, mailbox, account, shared_project_id):
     project_id = account.create_project(f"{PRIVATE_TEXT} project")
     tag_id = account.create_tag(f"{PRIVATE_TEXT} tag")
     device_id = str(uuid4())
-    account.send_request(
-        "PUT", f"/devices/{device_id}", json={"platform": "ios", "push": None}
-    )
+    account.send_request("PUT", f"/devices/{device_id}", json=DEVICE_REGISTRATION)
     deliver_message(
         services,
         [account.user["inboxAddress"]],
