@@ -25,6 +25,7 @@ export const SIMULATED_EVENTS = [
   'disconnect',
   'reconnect',
   'loseReports',
+  'losePushes',
   'repeatPushes',
 ] as const;
 /** Covers the Android backup delay and the clock skew. */
@@ -141,6 +142,9 @@ export class ReminderSimulation {
       case 'loseReports':
         device.losesReports = true;
         return;
+      case 'losePushes':
+        device.losesPushes = true;
+        return;
       case 'repeatPushes':
         for (const alert of device.isForceStopped
           ? []
@@ -158,7 +162,7 @@ export class ReminderSimulation {
     ].forEach(clock => clock.advanceBy(60_000));
     await flushPromises();
     for (const device of Object.values(this.devices)) {
-      if (!device.isForceStopped) {
+      if (!device.isForceStopped && !device.losesPushes) {
         await device.pushBackup.sendDueAlerts();
       }
       this.recordMissedAlerts(device);

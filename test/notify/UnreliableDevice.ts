@@ -6,6 +6,7 @@ import type { SimulatedPhone } from './SimulatedPhone';
 export class UnreliableDevice {
   readonly pushBackup;
   losesReports = false;
+  losesPushes = false;
   isForceStopped = false;
   /** The phone holds an edit or a report that the server lacks. */
   hasUnsentData = false;
@@ -32,6 +33,7 @@ export class UnreliableDevice {
     return (
       this.phone.services.network.isConnected() &&
       !this.isForceStopped &&
+      (!this.losesPushes || this.phone.isRunning()) &&
       !this.hasUnsentData
     );
   }
