@@ -27,6 +27,7 @@ export type PushRegistration =
 export interface PushListener {
   /** Periodic background refresh arrives as a `sync` payload. */
   onPayload(payload: PushPayload): Promise<void>;
+  /** The subscription, or a permission that it depends on, has changed. */
   onRegistrationChanged(): void;
 }
 

@@ -47,6 +47,9 @@ export interface SchedulerLabels {
   channels: Record<NotificationChannel, string>;
 }
 
+/** The time that the scheduler gets to fire a due notification itself. */
+export const FIRING_GRACE_MS = 10 * 1000;
+
 /** The platform's local notifications. It makes no decisions. */
 export interface Scheduler {
   /** True if a scheduled notification fires while the app is not running. */

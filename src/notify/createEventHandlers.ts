@@ -14,6 +14,9 @@ import type {
   SchedulerListener,
 } from './Scheduler';
 
+/** The longest that a tap waits for a sync before its screen opens. */
+const OPEN_SYNC_TIMEOUT_MS = 2000;
+
 type EventHandlers = SchedulerListener & Pick<PushListener, 'onPayload'>;
 
 /** An event can start the process, so each handler waits for the store. None rejects. */
@@ -41,7 +44,10 @@ export function createEventHandlers(
         ? selectInboxCount(store.getState()) === 0
         : taskId !== null && !selectTaskById(store.getState(), taskId);
     if (isTargetMissing) {
-      await loop.syncSchedule();
+      const timeout = new Promise<void>(resolve =>
+        services.clock.setTimeout(resolve, OPEN_SYNC_TIMEOUT_MS),
+      );
+      await Promise.race([loop.syncSchedule(), timeout]);
     }
     const state = store.getState();
     if (selectSessionStatus(state) === 'signedIn') {

@@ -44,6 +44,11 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
   const refreshSchedule = () => loop.refreshSchedule();
   const registerDevice = () => registrar.registerDevice();
 
+  function handleSettingsChange(): void {
+    refreshSchedule();
+    registerDevice();
+  }
+
   async function showPrompt(reason: PermissionReason): Promise<void> {
     const promptTopic = await claimPromptTopic(
       reason,
@@ -68,7 +73,7 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
     scheduler.subscribe(handlers),
     pushClient.subscribe({
       onPayload: handlers.onPayload,
-      onRegistrationChanged: registerDevice,
+      onRegistrationChanged: handleSettingsChange,
     }),
   ];
   dependencies.setDeviceReportProvider(() => loop.getDeviceReport());
@@ -85,8 +90,7 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
     },
     async requestPermission() {
       await notificationPermissions.requestNotifications();
-      registerDevice();
-      refreshSchedule();
+      handleSettingsChange();
     },
     scheduleTestReminder: () =>
       scheduler.schedule(planTestReminder(i18n.t, services.clock.now())),

@@ -4,15 +4,13 @@ import { canNotify } from './NotificationPermissions';
 import type { NotificationState } from './NotificationState';
 import { listReminders } from './planNotifications';
 import type { SystemState } from './readSystemState';
-import type { PlannedNotification } from './Scheduler';
+import { FIRING_GRACE_MS, type PlannedNotification } from './Scheduler';
 
 const MAX_REMINDER_LATENESS_MS = 24 * 60 * 60 * 1000;
 /** For a summary or a focus end; the same as a push's expiry. */
 const MAX_OTHER_LATENESS_MS = 60 * 60 * 1000;
 /** Beyond this, the task may have been completed elsewhere, so the app syncs first. */
 const MAX_UNSYNCED_LATENESS_MS = 60 * 1000;
-/** The time that the scheduler gets to fire a due notification itself. */
-export const FIRING_GRACE_MS = 10 * 1000;
 
 /** Returns the notifications whose time has passed and that this device has not delivered. */
 export function listDueNotifications(

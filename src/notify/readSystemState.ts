@@ -1,7 +1,11 @@
 import { addDeliveredKeys, type DeliveryLog } from './DeliveryLog';
 import { canNotify, type PermissionState } from './NotificationPermissions';
 import type { NotifierServices } from './Notifier';
-import type { NotificationContent, PlannedNotification } from './Scheduler';
+import {
+  FIRING_GRACE_MS,
+  type NotificationContent,
+  type PlannedNotification,
+} from './Scheduler';
 
 /** What the operating system or browser holds at `nowMs`. */
 export interface SystemState {
@@ -38,7 +42,9 @@ export async function readSystemState(
       : [];
   // iOS shows an early push silently; its scheduled copy has yet to sound.
   const sounded = displayed.filter(
-    entry => (scheduledByKey.get(entry.occurrenceKey)?.fireAtMs ?? 0) <= nowMs,
+    entry =>
+      (scheduledByKey.get(entry.occurrenceKey)?.fireAtMs ?? 0) <=
+      nowMs - FIRING_GRACE_MS,
   );
   const deliveredKeys = [...fired, ...sounded].map(
     entry => entry.occurrenceKey,

@@ -26,10 +26,6 @@ export async function receiveAlert(
   if (scheduledByKey.has(alert.occurrenceKey)) {
     await services.scheduler.cancelScheduled(alert.notificationId);
   }
-  // The local copy can fire before its cancellation takes effect.
-  const displayed = await services.scheduler.listDisplayed();
-  if (!displayed.some(entry => entry.occurrenceKey === alert.occurrenceKey)) {
-    await presentNotification(context, alert);
-  }
+  await presentNotification(context, alert);
   return addDeliveredKeys(log, [alert.occurrenceKey], nowMs);
 }

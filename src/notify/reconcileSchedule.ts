@@ -1,11 +1,14 @@
 import { addDeliveredKeys, type DeliveryLog } from './DeliveryLog';
 import { diffSchedule } from './diffSchedule';
-import { FIRING_GRACE_MS } from './listDueNotifications';
 import { canNotify } from './NotificationPermissions';
 import type { NotificationState } from './NotificationState';
 import type { NotifierServices } from './Notifier';
 import type { SystemState } from './readSystemState';
-import type { NotificationContent, PlannedNotification } from './Scheduler';
+import {
+  FIRING_GRACE_MS,
+  type NotificationContent,
+  type PlannedNotification,
+} from './Scheduler';
 
 export interface ReconcileContext {
   services: NotifierServices;
@@ -22,15 +25,22 @@ export interface ReconcileResult {
   nextRunAtMs: number;
 }
 
+const getKeys = (notifications: NotificationContent[]) =>
+  notifications.map(entry => entry.occurrenceKey);
+
 /** Without the notification permission, the in-app banner is the only alert. */
 export async function presentNotification(
   { services, system, showBanner }: ReconcileContext,
   notification: NotificationContent,
 ): Promise<void> {
-  if (canNotify(system.permissions)) {
-    await services.scheduler.display(notification);
-  } else {
+  if (!canNotify(system.permissions)) {
     showBanner(notification);
+    return;
+  }
+  // The scheduled copy can fire before its cancellation takes effect.
+  const displayedKeys = getKeys(await services.scheduler.listDisplayed());
+  if (!displayedKeys.includes(notification.occurrenceKey)) {
+    await services.scheduler.display(notification);
   }
 }
 
@@ -57,9 +67,6 @@ async function applyToEach(
   }
   return succeeded;
 }
-
-const getKeys = (notifications: NotificationContent[]) =>
-  notifications.map(entry => entry.occurrenceKey);
 
 /** Makes the scheduler hold what the state expects. Idempotent; calls must not overlap. */
 export async function reconcileSchedule(

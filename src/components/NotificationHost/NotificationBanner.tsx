@@ -20,12 +20,9 @@ import { NotificationText } from './NotificationText';
 /** A reminder has no timeout: it stays until the user answers or dismisses it. */
 const BANNER_TIMEOUT_MS = 8000;
 
-type Props = { notification: NotificationContent; hiddenCount: number };
+type Props = { notification: NotificationContent };
 
-export function NotificationBanner({
-  notification,
-  hiddenCount,
-}: Props): ReactNode {
+export function NotificationBanner({ notification }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { notifier } = useRuntime();
@@ -58,13 +55,6 @@ export function NotificationBanner({
         <Touchable onPress={() => sendResponse('open')} style={styles.fill}>
           <NotificationText title={title} body={body} />
         </Touchable>
-        {hiddenCount > 0 && (
-          <Chip
-            size="small"
-            tone="warning"
-            label={t('reminders.banner.more', { count: hiddenCount })}
-          />
-        )}
         <IconButton
           icon={X}
           variant="plain"
@@ -78,7 +68,8 @@ export function NotificationBanner({
             <Chip
               key={action}
               label={t(`reminders.action.${action}`)}
-              tone={action === 'done' ? 'primary' : 'neutral'}
+              tone="primary"
+              isFilled={action === 'done'}
               onPress={() => sendResponse(action)}
               style={styles.action}
             />

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNotifierStatus } from '../../hooks/useNotifierStatus';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { Chip } from '../Chip/Chip';
 import { NotificationBanner } from './NotificationBanner';
 import { useStyles } from './NotificationHost.styles';
 import { PermissionSheet } from './PermissionSheet';
 
 /** Draws the in-app banner and the permission explanation over any screen. */
 export function NotificationHost(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useScreenInsets();
   const [banner, ...olderBanners] = useNotifierStatus('banners');
@@ -19,7 +22,14 @@ export function NotificationHost(): ReactNode {
           <NotificationBanner
             key={banner.occurrenceKey}
             notification={banner}
-            hiddenCount={olderBanners.length}
+          />
+        )}
+        {olderBanners.length > 0 && (
+          <Chip
+            size="small"
+            tone="warning"
+            label={t('reminders.banner.more', { count: olderBanners.length })}
+            style={styles.moreChip}
           />
         )}
       </View>

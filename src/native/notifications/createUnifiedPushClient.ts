@@ -12,13 +12,16 @@ export function createUnifiedPushClient(push: PushModule): PushClient {
       if (!vapidPublicKey) {
         return { status: 'unavailable' };
       }
+      if (!(await push.isAvailable())) {
+        return { status: 'noDistributor' };
+      }
       const { webPush } = await push.registerDevice(vapidPublicKey);
       return webPush
         ? {
             status: 'ready',
             subscription: { transport: 'webPush', ...webPush },
           }
-        : { status: 'noDistributor' };
+        : { status: 'unavailable' };
     },
 
     unregister: () => push.unregisterDevice(),

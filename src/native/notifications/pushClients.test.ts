@@ -10,7 +10,7 @@ const createListener = () => ({
   onRegistrationChanged: jest.fn(),
 });
 const createPushModule = (registration: PushRegistration = {}) => ({
-  isAvailable: jest.fn(),
+  isAvailable: async () => Object.keys(registration).length > 0,
   registerDevice: jest.fn(async () => registration),
   unregisterDevice: jest.fn(),
   onRegistrationChanged: jest.fn(),

@@ -9,6 +9,7 @@ import {
   PHONE_PLATFORMS,
   startPhone,
 } from '../../../test/notify/startPhone';
+import { SimulatedPhone } from '../../../test/notify/SimulatedPhone';
 import { completeTask, createTask, setTaskReminder } from '../../redux/thunks';
 
 describe.each(PHONE_PLATFORMS)('on %s', platform => {
@@ -89,6 +90,28 @@ describe.each(PHONE_PLATFORMS)('on %s', platform => {
     await phone.receiveAlert(alert);
 
     expect(phone.getAlertTitles()).toEqual(['Call plumber']);
+  });
+
+  it('alerts once when two workers push at the same moment', async () => {
+    const phone = await startPhone(platform);
+    const alert = buildReminderAlert(buildReminderTask());
+
+    await Promise.all([phone.receiveAlert(alert), phone.receiveAlert(alert)]);
+
+    expect(phone.getAlertTitles()).toEqual(['Call plumber']);
+  });
+
+  it('fires the local reminder when push registration and delivery fail', async () => {
+    const phone = new SimulatedPhone(platform);
+    jest
+      .spyOn(phone.services.pushClient, 'register')
+      .mockRejectedValue(new Error('The push service is unreachable'));
+    await phone.signIn({ tasks: [buildReminderTask()] });
+    phone.killApp();
+
+    await phone.advanceTo(addMinutes(35));
+
+    expect(phone.getAlertTimes()).toEqual([addMinutes(30)]);
   });
 
   it('gets no push after reconnecting for a reminder that was created and fired offline', async () => {

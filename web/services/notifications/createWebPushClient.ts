@@ -64,12 +64,15 @@ export function createWebPushClient(
 
     subscribe(listener) {
       let isSubscribed = true;
+      const reportChange = () =>
+        isSubscribed && listener.onRegistrationChanged();
       // On the first visit the worker activates after the app has started.
-      void navigator.serviceWorker?.ready.then(() => {
-        if (isSubscribed) {
-          listener.onRegistrationChanged();
-        }
-      });
+      void navigator.serviceWorker?.ready.then(reportChange);
+      // The site settings open over the page, which therefore gets no foreground event.
+      navigator.permissions
+        ?.query({ name: 'notifications' })
+        .then(status => status.addEventListener('change', reportChange))
+        .catch(console.error);
       return () => {
         isSubscribed = false;
       };
