@@ -1,18 +1,21 @@
 import type { TFunction } from 'i18next';
 import { getResponsibleUserId, isOpenTask } from '../domain/taskRules';
 import {
-  createListSelector,
   selectCurrentUser,
   selectDeviceId,
   selectFocusSessions,
   selectIsOffline,
   selectPendingMutations,
   selectProjectById,
-  selectResponsibleTasks,
   selectTaskById,
 } from '../redux/selectors';
 import type { RootState } from '../redux/store';
 import type { FocusSession, Project, Task, User } from '../services/generated';
+import {
+  selectOpenTasks,
+  selectReminders,
+  type Reminder,
+} from './reminderSelectors';
 
 interface Environment {
   t: TFunction;
@@ -28,16 +31,13 @@ export interface NotificationState extends Environment {
   isOffline: boolean;
   /** The open tasks that the user is responsible for: only these alert. */
   openTasks: readonly Task[];
+  /** The reminders of `openTasks`, earliest first. */
+  reminders: readonly Reminder[];
   focusSession: FocusSession | undefined;
   getOpenTask(taskId: string | null): Task | undefined;
   getProject(projectId: string | null): Project | undefined;
   hasUnsentEdit(entityId: string): boolean;
 }
-
-export const selectOpenTasks = createListSelector(
-  [selectResponsibleTasks],
-  tasks => tasks.filter(isOpenTask),
-);
 
 /** Returns null unless a user is signed in. */
 export function getNotificationState(
@@ -55,6 +55,7 @@ export function getNotificationState(
     deviceId,
     isOffline: selectIsOffline(state),
     openTasks: selectOpenTasks(state),
+    reminders: selectReminders(state),
     focusSession: selectFocusSessions(state)[0],
     getOpenTask(taskId) {
       const task = selectTaskById(state, taskId);

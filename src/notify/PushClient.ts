@@ -1,24 +1,15 @@
+import type {
+  ApnsRegistration,
+  PushConfig,
+  WebPushRegistration,
+} from '../services/generated';
 import type { NotificationContent } from './Scheduler';
 
 export type PushPayload =
   { type: 'sync' } | ({ type: 'alert' } & NotificationContent);
 
-export type PushSubscription =
-  | {
-      transport: 'apns';
-      token: string;
-      sandbox: boolean;
-      encryptionKey: string;
-    }
-  | { transport: 'webPush'; endpoint: string; p256dh: string; auth: string };
-
-export interface PushConfig {
-  vapidPublicKey: string | null;
-  apnsAvailable: boolean;
-}
-
 export type PushRegistration =
-  | { status: 'ready'; subscription: PushSubscription }
+  | { status: 'ready'; subscription: ApnsRegistration | WebPushRegistration }
   /** Android without a UnifiedPush distributor. */
   | { status: 'noDistributor' }
   /** The browser has no push service, or the server has no key for the transport. */

@@ -41,6 +41,8 @@ export class PushRegistrar {
     } catch (error) {
       if (!(error instanceof ApiError)) {
         services.logError('Registering with the push service failed', error);
+      } else if (error.errorCode === 'pushUnsupported') {
+        pushStatus = 'unavailable';
       }
     }
     if (isLatest()) {

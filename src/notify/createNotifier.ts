@@ -11,7 +11,6 @@ import {
 import { subscribeToResume } from '../runtime/subscribeToResume';
 import { claimPromptTopic } from './claimPromptTopic';
 import { createEventHandlers } from './createEventHandlers';
-import { selectOpenTasks } from './NotificationState';
 import type { Notifier, NotifierDependencies } from './Notifier';
 import {
   NotifierStatusStore,
@@ -20,6 +19,7 @@ import {
 import { planTestReminder } from './planNotifications';
 import { PushRegistrar } from './PushRegistrar';
 import { ReconcileLoop } from './ReconcileLoop';
+import { selectOpenTasks } from './reminderSelectors';
 import { ScheduleManager } from './ScheduleManager';
 
 /** A timezone change reaches the schedule through the user's `timezone` field. */

@@ -21,16 +21,8 @@ export function listReminders(
   range: { afterMs: number; untilMs?: number; limit?: number },
 ): PlannedNotification[] {
   const { afterMs, untilMs = Infinity, limit } = range;
-  const entries = [];
-  for (const task of state.openTasks) {
-    const { reminderAt } = task;
-    if (reminderAt !== null) {
-      entries.push({ task, reminderAt, fireAtMs: toFireAtMs(reminderAt) });
-    }
-  }
-  return entries
+  return state.reminders
     .filter(({ fireAtMs }) => fireAtMs > afterMs && fireAtMs <= untilMs)
-    .sort((first, second) => first.fireAtMs - second.fireAtMs)
     .slice(0, limit)
     .map(({ task, reminderAt, fireAtMs }) => ({
       kind: 'reminder',

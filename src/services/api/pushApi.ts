@@ -1,5 +1,4 @@
-import type { PushConfig, PushSubscription } from '../../notify/PushClient';
-import type { DevicePlatform } from '../generated';
+import type { DeviceRegistration, PushConfig } from '../generated';
 import type { ApiClient } from './createApiClient';
 
 export async function fetchPushConfig(client: ApiClient): Promise<PushConfig> {
@@ -9,7 +8,7 @@ export async function fetchPushConfig(client: ApiClient): Promise<PushConfig> {
 export async function putDevice(
   client: ApiClient,
   deviceId: string,
-  request: { platform: DevicePlatform; push: PushSubscription | null },
+  request: DeviceRegistration,
 ): Promise<void> {
   await client.put(`/devices/${deviceId}`, request);
 }
