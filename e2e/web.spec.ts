@@ -47,3 +47,50 @@ test('the app requests only its own origin and the API', async ({
 
   expect(origins).toEqual(new Set([WEB_URL, API_URL]));
 });
+
+test('a task captured offline in one tab appears in another', async ({
+  page,
+  context,
+  account,
+}) => {
+  await openApp(page, account);
+  const secondTab = await context.newPage();
+  await secondTab.goto('/inbox');
+  await secondTab.getByText('Nothing waiting').waitFor();
+  await context.setOffline(true);
+
+  await page.getByRole('textbox', { name: 'New task' }).fill('Buy stamps');
+  await page.keyboard.press('Enter');
+
+  await expect(
+    secondTab.getByRole('button', { name: 'Buy stamps' }),
+  ).toBeVisible();
+});
+
+test('the N key leads from another list to the focused capture bar', async ({
+  page,
+  account,
+}) => {
+  await openApp(page, account, '/projects');
+  await page.getByRole('button', { name: 'New project' }).waitFor();
+
+  await page.keyboard.press('n');
+
+  await expect(page.getByRole('textbox', { name: 'New task' })).toBeFocused();
+});
+
+test('the content security policy blocks an inline script', async ({
+  page,
+  account,
+}) => {
+  await openApp(page, account);
+
+  const hasScriptRun = await page.evaluate(() => {
+    const script = document.createElement('script');
+    script.textContent = 'window.hasScriptRun = true';
+    document.head.append(script);
+    return 'hasScriptRun' in window;
+  });
+
+  expect(hasScriptRun).toBe(false);
+});

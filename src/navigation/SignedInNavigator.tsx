@@ -5,15 +5,13 @@ import { AcceptInviteScreen } from '../screens/AcceptInvite/AcceptInviteScreen';
 import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { ConnectAssistantScreen } from '../screens/ConnectAssistant/ConnectAssistantScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
-import { DoneScreen } from '../screens/Done/DoneScreen';
-import { DroppedScreen } from '../screens/Dropped/DroppedScreen';
-import { HandedOffScreen } from '../screens/HandedOff/HandedOffScreen';
 import { ProjectScreen } from '../screens/Project/ProjectScreen';
 import { ReminderCheckScreen } from '../screens/ReminderCheck/ReminderCheckScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShareProjectScreen } from '../screens/ShareProject/ShareProjectScreen';
+import { StatusListScreen } from '../screens/StatusList/StatusListScreen';
 import { TagScreen } from '../screens/Tag/TagScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { renderListLayout } from './ListLayout/ListLayout';
@@ -43,9 +41,9 @@ export const SignedInNavigator = memo(function SignedInNavigator(): ReactNode {
         />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Tag" component={TagScreen} />
-        <Stack.Screen name="Done" component={DoneScreen} />
-        <Stack.Screen name="Dropped" component={DroppedScreen} />
-        <Stack.Screen name="HandedOff" component={HandedOffScreen} />
+        <Stack.Screen name="Done" component={StatusListScreen} />
+        <Stack.Screen name="Dropped" component={StatusListScreen} />
+        <Stack.Screen name="HandedOff" component={StatusListScreen} />
       </Stack.Group>
       <Stack.Screen name="ShareProject" component={ShareProjectScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />

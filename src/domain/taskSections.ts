@@ -1,0 +1,59 @@
+import type { Task } from '../services/generated';
+import type { CalendarDate } from './calendarDate';
+import {
+  compareBySortIndex,
+  compareNewestFirst,
+  compareStrings,
+} from './taskOrder';
+import { isTodayTask } from './taskRules';
+
+const SECTION_NAMES = [
+  'inbox',
+  'today',
+  'upcoming',
+  'someday',
+  'done',
+  'dropped',
+] as const;
+
+export type SectionName = (typeof SECTION_NAMES)[number];
+export type TaskSection = { name: SectionName; tasks: Task[] };
+
+const getClosedAt = (task: Task) => task.completedAt ?? task.droppedAt ?? '';
+const compareLatestClosedFirst = (left: Task, right: Task) =>
+  compareStrings(getClosedAt(right), getClosedAt(left));
+const compareByDate = (left: Task, right: Task) =>
+  compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '') ||
+  compareBySortIndex(left, right);
+
+const COMPARATORS: Record<SectionName, (left: Task, right: Task) => number> = {
+  inbox: compareNewestFirst,
+  today: compareBySortIndex,
+  upcoming: compareByDate,
+  someday: compareBySortIndex,
+  done: compareLatestClosedFirst,
+  dropped: compareLatestClosedFirst,
+};
+
+export function getSectionName(task: Task, today: CalendarDate): SectionName {
+  if (task.status !== 'scheduled') {
+    return task.status;
+  }
+  if (task.scheduledDate === null) {
+    return 'someday';
+  }
+  return isTodayTask(task, today) ? 'today' : 'upcoming';
+}
+
+/** Returns the non-empty sections in display order, each sorted. */
+export function groupIntoSections(
+  tasks: readonly Task[],
+  today: CalendarDate,
+): TaskSection[] {
+  return SECTION_NAMES.map(name => ({
+    name,
+    tasks: tasks
+      .filter(task => getSectionName(task, today) === name)
+      .sort(COMPARATORS[name]),
+  })).filter(section => section.tasks.length > 0);
+}

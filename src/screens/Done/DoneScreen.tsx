@@ -1,6 +1,0 @@
-import type { ReactNode } from 'react';
-import { StackHeader } from '../../components/StackHeader/StackHeader';
-
-export function DoneScreen(): ReactNode {
-  return <StackHeader />;
-}
