@@ -3,7 +3,10 @@ import { Trans } from 'react-i18next';
 import { Text } from '../Text/Text';
 import { useStyles } from './EmailMessage.styles';
 
-type Props = { messageKey: 'accounts.code.sentTo'; email: string };
+type Props = {
+  messageKey: 'accounts.code.sentTo' | 'accounts.password.changeMessage';
+  email: string;
+};
 
 /** A sentence whose `<email/>` tag is drawn as the address in bold. Render it inside a `Text`. */
 export function EmailMessage({ messageKey, email }: Props): ReactNode {

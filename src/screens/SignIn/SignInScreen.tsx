@@ -13,6 +13,7 @@ import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSendCode } from '../../hooks/useSendCode';
 import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
 import { sizes, spacing } from '../../theme';
+import { ProviderButtons } from './ProviderButtons';
 import { SignInHero } from './SignInHero';
 import { useStyles } from './SignInScreen.styles';
 
@@ -65,6 +66,7 @@ export function SignInScreen({
             isLoading={isPending}
             onPress={submitEmail}
           />
+          <ProviderButtons />
           <Button
             label={t('accounts.signIn.usePassword')}
             variant="text"

@@ -39,3 +39,8 @@ export async function savePassword(
 export async function deleteAccount(client: ApiClient): Promise<void> {
   await client.delete('/account');
 }
+
+/** The new address arrives with the next pull. */
+export async function regenerateInboxAddress(client: ApiClient): Promise<void> {
+  await client.post('/inbox-address/regenerate');
+}

@@ -1,0 +1,35 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { Text } from '../../components/Text/Text';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useStyles } from './CopyableValue.styles';
+
+type Props = { kind: 'url' | 'token' | 'configuration'; value: string };
+
+export function CopyableValue({ kind, value }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const copyText = useCopyText();
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="captionBold" color="onSurfaceVariant">
+          {t(`accounts.connect.${kind}.label`)}
+        </Text>
+        <Text variant="code" selectable>
+          {value}
+        </Text>
+      </View>
+      <IconButton
+        icon={Copy}
+        label={t(`accounts.connect.${kind}.copy`)}
+        variant="tonal"
+        onPress={() => copyText(value)}
+      />
+    </View>
+  );
+}
