@@ -3,4 +3,8 @@ import { settingsScenes } from './settingsScenes';
 import { sharingScenes } from './sharingScenes';
 import { signInScenes } from './signInScenes';
 
-export const accountScenes: Scenes = { ...signInScenes, ...settingsScenes, ...sharingScenes };
+export const accountScenes: Scenes = {
+  ...signInScenes,
+  ...settingsScenes,
+  ...sharingScenes,
+};

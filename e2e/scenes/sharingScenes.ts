@@ -5,13 +5,20 @@ import { openApp } from '../support/openApp';
 import { createEmailAddress } from '../support/TestAccount';
 import { LONG_TITLE, type SceneContext, type Scenes } from './Scene';
 
-async function createSharedProject({ robin, sam }: SceneContext, projectName?: string) {
+async function createSharedProject(
+  { robin, sam }: SceneContext,
+  projectName?: string,
+) {
   const invite = await inviteToNewProject(robin, sam.user.email, projectName);
   await sam.api.post('/invites/accept', { token: invite.token });
   return invite;
 }
 
-async function openOwnerView(context: SceneContext, projectName?: string, email = createEmailAddress('alex')) {
+async function openOwnerView(
+  context: SceneContext,
+  projectName?: string,
+  email = createEmailAddress('alex'),
+) {
   const { page, robin } = context;
   const { projectId } = await createSharedProject(context, projectName);
   await robin.api.post(`/projects/${projectId}/invites`, { email });
@@ -28,8 +35,17 @@ async function openMemberView(context: SceneContext) {
 }
 
 /** The response is replaced because a real invite takes seven days to expire. */
-async function openUnusableInvite({ page, sam, t }: SceneContext, state: 'expired' | 'revoked' | 'used') {
-  const json: InvitePreview = { state, email: sam.user.email, inviterName: 'Robin', projectName: null, projectId: null };
+async function openUnusableInvite(
+  { page, sam, t }: SceneContext,
+  state: 'expired' | 'revoked' | 'used',
+) {
+  const json: InvitePreview = {
+    state,
+    email: sam.user.email,
+    inviterName: 'Robin',
+    projectName: null,
+    projectId: null,
+  };
   await page.route('**/invites/preview', route => route.fulfill({ json }));
   await openApp(page, sam, '/invite/token');
   await page.getByText(t(`accounts.accept.${state}Title`)).waitFor();
@@ -41,8 +57,16 @@ export const sharingScenes: Scenes = {
   },
   'share-long-content': async context => {
     const { sam } = context;
-    await sam.pushMutation('user.update', { displayName: LONG_TITLE.slice(0, 80) }, sam.user.id);
-    await openOwnerView(context, LONG_TITLE.slice(0, 60), createEmailAddress('alexandra.featherstonehaugh.cholmondeley'));
+    await sam.pushMutation(
+      'user.update',
+      { displayName: LONG_TITLE.slice(0, 80) },
+      sam.user.id,
+    );
+    await openOwnerView(
+      context,
+      LONG_TITLE.slice(0, 60),
+      createEmailAddress('alexandra.featherstonehaugh.cholmondeley'),
+    );
   },
   'share-offline': async context => {
     const { page, t } = context;
@@ -55,12 +79,18 @@ export const sharingScenes: Scenes = {
   'share-remove-member': async context => {
     const { page, sam, t } = context;
     await openOwnerView(context);
-    await clickButton(page, t('accounts.share.removeNamed', { name: sam.user.displayName }));
+    await clickButton(
+      page,
+      t('accounts.share.removeNamed', { name: sam.user.displayName }),
+    );
     await page.getByRole('dialog').waitFor();
   },
   'share-revoke-invite': async context => {
     const email = await openOwnerView(context);
-    await clickButton(context.page, context.t('accounts.revokeNamed', { name: email }));
+    await clickButton(
+      context.page,
+      context.t('accounts.revokeNamed', { name: email }),
+    );
     await context.page.getByRole('dialog').waitFor();
   },
   'share-member': openMemberView,
@@ -72,7 +102,9 @@ export const sharingScenes: Scenes = {
   'invite-loading': async ({ page, sam, t }) => {
     await page.route('**/invites/preview', () => {});
     await openApp(page, sam, '/invite/token');
-    await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+    await page
+      .getByRole('progressbar', { name: t('common.loading') })
+      .waitFor();
   },
   'invite-pending': async ({ page, robin, sam, t }) => {
     const { token } = await inviteToNewProject(robin, sam.user.email);
@@ -80,14 +112,19 @@ export const sharingScenes: Scenes = {
     await page.getByText(t('accounts.accept.assistantsNote')).waitFor();
   },
   'invite-wrong-account': async ({ page, robin, sam, t }) => {
-    const { token } = await inviteToNewProject(robin, createEmailAddress('alex'));
+    const { token } = await inviteToNewProject(
+      robin,
+      createEmailAddress('alex'),
+    );
     await openApp(page, sam, `/invite/${token}`);
     await page.getByText(t('accounts.accept.wrongAccountTitle')).waitFor();
   },
   'invite-joined': async context => {
     const { token } = await createSharedProject(context);
     await openApp(context.page, context.sam, `/invite/${token}`);
-    await context.page.getByText(context.t('accounts.accept.joinedTitle')).waitFor();
+    await context.page
+      .getByText(context.t('accounts.accept.joinedTitle'))
+      .waitFor();
   },
   'invite-expired': context => openUnusableInvite(context, 'expired'),
   'invite-revoked': context => openUnusableInvite(context, 'revoked'),

@@ -1,7 +1,10 @@
 import { createEmailAddress } from '../support/TestAccount';
 import type { SceneContext, Scenes } from './Scene';
 
-async function enterEmail({ page, t }: SceneContext, email = createEmailAddress('robin')) {
+async function enterEmail(
+  { page, t }: SceneContext,
+  email = createEmailAddress('robin'),
+) {
   await page.goto('/');
   await page.getByLabel(t('accounts.emailAddress')).fill(email);
 }
@@ -16,7 +19,9 @@ async function openCodeEntry(context: SceneContext, email?: string) {
 
 async function openPasswordSignIn(context: SceneContext) {
   await enterEmail(context);
-  await context.page.getByRole('button', { name: context.t('accounts.signIn.usePassword') }).click();
+  await context.page
+    .getByRole('button', { name: context.t('accounts.signIn.usePassword') })
+    .click();
 }
 
 export const signInScenes: Scenes = {
@@ -31,7 +36,10 @@ export const signInScenes: Scenes = {
     await context.page.getByRole('alert').waitFor();
   },
   'sign-in-code': async context => {
-    const codeInput = await openCodeEntry(context, createEmailAddress('robin.alexandra.featherstonehaugh.cholmondeley'));
+    const codeInput = await openCodeEntry(
+      context,
+      createEmailAddress('robin.alexandra.featherstonehaugh.cholmondeley'),
+    );
     await codeInput.fill('481');
   },
   'sign-in-code-wrong': async context => {
@@ -47,14 +55,18 @@ export const signInScenes: Scenes = {
   'sign-in-password-wrong': async context => {
     const { page, t } = context;
     await openPasswordSignIn(context);
-    await page.getByLabel(t('accounts.password.label'), { exact: true }).fill('not the password');
+    await page
+      .getByLabel(t('accounts.password.label'), { exact: true })
+      .fill('not the password');
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();
   },
   'sign-in-new-password': async context => {
     const { page, t } = context;
     await openPasswordSignIn(context);
-    await page.getByRole('button', { name: t('accounts.password.createOrReset') }).click();
+    await page
+      .getByRole('button', { name: t('accounts.password.createOrReset') })
+      .click();
     await page.getByLabel(t('accounts.code.label')).fill('481902');
   },
 };

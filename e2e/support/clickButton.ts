@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function clickButton(container: Page | Locator, name: string): Promise<void> {
+export function clickButton(
+  container: Page | Locator,
+  name: string,
+): Promise<void> {
   return container.getByRole('button', { name, exact: true }).click();
 }
