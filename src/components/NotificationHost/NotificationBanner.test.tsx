@@ -58,7 +58,7 @@ it('shows the next of two reminders when the first is dismissed', async () => {
   await fireReminders({
     tasks: [task, buildReminderTask({ title: 'Buy paint' })],
   });
-  expect(screen.getByText('1 more')).toBeOnTheScreen();
+  expect(screen.getByText('1 more waiting')).toBeOnTheScreen();
 
   await pressButton('Dismiss');
 

@@ -13,6 +13,7 @@ import {
 import { durationsMs } from '../../theme';
 import { Chip } from '../Chip/Chip';
 import { IconButton } from '../IconButton/IconButton';
+import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './NotificationHost.styles';
 import { NotificationText } from './NotificationText';
@@ -20,9 +21,12 @@ import { NotificationText } from './NotificationText';
 /** A reminder has no timeout: it stays until the user answers or dismisses it. */
 const BANNER_TIMEOUT_MS = 8000;
 
-type Props = { notification: NotificationContent };
+type Props = { notification: NotificationContent; hiddenCount: number };
 
-export function NotificationBanner({ notification }: Props): ReactNode {
+export function NotificationBanner({
+  notification,
+  hiddenCount,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { notifier } = useRuntime();
@@ -75,6 +79,11 @@ export function NotificationBanner({ notification }: Props): ReactNode {
             />
           ))}
         </View>
+      )}
+      {hiddenCount > 0 && (
+        <Text variant="captionBold" color="onSurfaceVariant" align="center">
+          {t('reminders.banner.more', { count: hiddenCount })}
+        </Text>
       )}
     </Animated.View>
   );

@@ -18,7 +18,6 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     padding: spacing.md,
     borderRadius: radius.group,
   },
-  moreChip: { alignSelf: 'center', marginTop: spacing.xs },
   bannerHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import notifee, {
   EventType,
   TriggerType,
@@ -178,4 +178,18 @@ it('reports once a launch tap that is both an event and the initial notification
   expect(listener.onResponse.mock.calls).toEqual([
     [{ action: 'open', notification: content }],
   ]);
+});
+
+it('opens the link of the tapped focus countdown', async () => {
+  const notification = {
+    id: 'focus-countdown',
+    data: { url: 'sunup://focus' },
+  };
+
+  await subscribe().emitEvent({
+    type: EventType.PRESS,
+    detail: { notification },
+  });
+
+  expect(Linking.openURL).toHaveBeenCalledWith('sunup://focus');
 });

@@ -30,7 +30,7 @@ const TIME_SENSITIVE_KINDS: NotificationKind[] = [
 ];
 
 /** Android parses the title and the body as HTML. */
-function escapeText(text: string): string {
+export function escapeText(text: string): string {
   return Platform.OS === 'android'
     ? text
         .replaceAll('&', '&amp;')

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import notifee, { EventType, type Event } from 'react-native-notify-kit';
 import {
   REMINDER_ACTIONS,
@@ -10,6 +10,11 @@ export function subscribeToNotifee(listener: SchedulerListener): () => void {
   let lastOpenedKey: string | null = null;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
+    // The Android focus countdown is not the scheduler's, and carries a link instead.
+    const url = detail.notification?.data?.url;
+    if (type === EventType.PRESS && typeof url === 'string') {
+      await Linking.openURL(url);
+    }
     const notification = parseNotifeeNotification(detail.notification);
     if (!notification) {
       return;
