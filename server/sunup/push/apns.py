@@ -6,7 +6,6 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 
 import httpx
-import jwt
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
@@ -15,7 +14,7 @@ from sunup.focus.schemas import FocusState
 from sunup.push.payloads import ActivityPayload, AlertPayload, PushPayload, SyncPayload
 from sunup.push.schemas import ApnsRegistration
 from sunup.push.settings import PushSettings
-from sunup.push.signing import SIGNING_ALGORITHM
+from sunup.push.signing import sign_token
 
 # APNs rejects a token older than 60 minutes, and a new one within 20 of the last.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
@@ -50,10 +49,9 @@ class ApnsTransport:
     def _get_provider_token(self) -> str:
         now = self._clock.now()
         if now >= self._provider_token_expires_at:
-            self._provider_token = jwt.encode(
+            self._provider_token = sign_token(
                 {"iss": self._settings.apns_team_id, "iat": now},
                 self._private_key,
-                SIGNING_ALGORITHM,
                 headers={"kid": self._settings.apns_key_id},
             )
             self._provider_token_expires_at = now + PROVIDER_TOKEN_LIFETIME

@@ -19,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 # httpx opens at most this many streams on an HTTP/2 connection.
 MAX_CONCURRENT_REQUESTS_PER_HOST = 100
+# httpx replaces a connection that is silent for this long during a request.
+NETWORK_TIMEOUT_SEC = 5
 # Bounds a whole `send` call. It must be shorter than a delivery's lease.
 SEND_TIMEOUT_SEC = 15
 # APNs treats frequent reconnection as an attack. NAT gateways drop a connection that
@@ -41,9 +43,10 @@ class HttpPushGateway(PushGateway):
         self._client = httpx.AsyncClient(
             http2=True,
             follow_redirects=False,
+            timeout=NETWORK_TIMEOUT_SEC,
             limits=httpx.Limits(keepalive_expiry=IDLE_CONNECTION_TIMEOUT_SEC),
         )
-        self._semaphores_by_host: dict[str, asyncio.Semaphore] = defaultdict(
+        self._semaphores_by_host: dict[bytes, asyncio.Semaphore] = defaultdict(
             lambda: asyncio.Semaphore(MAX_CONCURRENT_REQUESTS_PER_HOST)
         )
         self._event_loop: asyncio.AbstractEventLoop | None = None
@@ -78,7 +81,7 @@ class HttpPushGateway(PushGateway):
         try:
             async with asyncio.timeout(SEND_TIMEOUT_SEC):
                 request = self._build_request(push)
-                async with self._semaphores_by_host[request.url.host]:
+                async with self._semaphores_by_host[request.url.netloc]:
                     response = await self._client.send(request)
         except Exception:
             # One device's failure must not discard the results of the others.

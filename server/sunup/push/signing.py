@@ -1,5 +1,6 @@
 """APNs and Web Push both authenticate the server by an ES256 JWT."""
 
+import jwt
 from cryptography.hazmat.primitives.asymmetric.ec import (
     SECP256R1,
     EllipticCurvePrivateKey,
@@ -15,3 +16,12 @@ def load_private_key(pem: SecretStr) -> EllipticCurvePrivateKey:
     if isinstance(key, EllipticCurvePrivateKey) and isinstance(key.curve, SECP256R1):
         return key
     raise ValueError("private key must be on the P-256 curve")
+
+
+def sign_token(
+    claims: dict[str, object],
+    private_key: EllipticCurvePrivateKey,
+    headers: dict[str, str] | None = None,
+) -> str:
+    key = jwt.Key.load(private_key, SIGNING_ALGORITHM)
+    return jwt.encode(claims, key, SIGNING_ALGORITHM, headers)

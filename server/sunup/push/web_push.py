@@ -5,7 +5,6 @@ from fnmatch import fnmatchcase
 from http import HTTPStatus
 
 import httpx
-import jwt
 from cryptography.hazmat.primitives.asymmetric.ec import (
     SECP256R1,
     EllipticCurvePrivateKey,
@@ -21,7 +20,7 @@ from sunup.push.errors import PushUnsupportedError
 from sunup.push.payloads import PushPayload, SyncPayload
 from sunup.push.schemas import WebPushRegistration
 from sunup.push.settings import PushSettings
-from sunup.push.signing import SIGNING_ALGORITHM
+from sunup.push.signing import sign_token
 
 VAPID_TOKEN_LIFETIME = timedelta(hours=12)
 VAPID_TOKEN_RENEWAL_INTERVAL = timedelta(hours=6)
@@ -94,9 +93,7 @@ class WebPushTransport:
                 "sub": self._settings.vapid_subject,
                 "exp": now + VAPID_TOKEN_LIFETIME,
             }
-            self._tokens_by_origin[origin] = jwt.encode(
-                claims, self._private_key, SIGNING_ALGORITHM
-            )
+            self._tokens_by_origin[origin] = sign_token(claims, self._private_key)
         return self._tokens_by_origin[origin]
 
 
