@@ -1,39 +1,39 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Inbox from 'lucide-react-native/icons/inbox';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, type RowProps } from '../../components/Row/Row';
-import { isInboxTask, isTodayTask } from '../../domain/taskRules';
+import { Row } from '../../components/Row/Row';
+import { SCHEDULE_APPEARANCES } from '../../components/WhenSheet/scheduleAppearances';
+import { getColumnId } from '../../domain/boardColumns';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { selectHorizonBoundaries } from '../../redux/selectors/boardSelectors';
 import type { Task } from '../../services/generated';
 
-type ScheduleProps = Pick<RowProps, 'icon' | 'tone' | 'subtitle'>;
-
-function useScheduleProps(task: Task): ScheduleProps {
-  const { t } = useTranslation();
-  const { today, formatDay } = useDateFormat();
-  if (isInboxTask(task)) {
-    return { icon: Inbox, subtitle: t('common.inbox') };
-  }
-  if (isTodayTask(task, today)) {
-    return { icon: Sun, tone: 'warning', subtitle: t('common.today') };
-  }
-  return task.scheduledDate === null
-    ? { icon: Archive, subtitle: t('common.someday') }
-    : { icon: Calendar, subtitle: formatDay(task.scheduledDate) };
-}
+const INBOX_APPEARANCE = {
+  icon: Inbox,
+  tone: 'neutral',
+  titleKey: 'common.inbox',
+} as const;
 
 type Props = { task: Task; onSelect: (taskId: string) => void };
 
 export function TaskPickerRow({ task, onSelect }: Props): ReactNode {
-  const scheduleProps = useScheduleProps(task);
+  const { t } = useTranslation();
+  const { formatDay } = useDateFormat();
+  const columnId = getColumnId(task, useAppSelector(selectHorizonBoundaries));
+  const laterDate = columnId === 'nextWeek' ? task.scheduledDate : null;
+  const { icon, tone, titleKey } = columnId
+    ? SCHEDULE_APPEARANCES[columnId]
+    : INBOX_APPEARANCE;
+
   return (
     <Row
+      icon={icon}
+      tone={tone}
       title={task.title}
+      subtitle={laterDate ? formatDay(laterDate) : t(titleKey)}
+      hasChevron={false}
       onPress={() => onSelect(task.id)}
-      {...scheduleProps}
     />
   );
 }

@@ -1,0 +1,23 @@
+import { contentColumn, createStyles, spacing } from '../../theme';
+import { BOARD_MARGIN, COLUMN_GAP } from './getBoardLayout';
+
+export const useStyles = createStyles(() => ({
+  fill: { flex: 1 },
+  board: {
+    flex: 1,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    overflow: 'hidden',
+  },
+  empty: { ...contentColumn, flexGrow: 1, paddingTop: spacing.lg },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs + spacing.xxs,
+    rowGap: spacing.sm,
+    paddingHorizontal: BOARD_MARGIN,
+  },
+  tab: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  page: { height: '100%', marginRight: COLUMN_GAP },
+}));
