@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../services/PlatformServices';
 import { createCaptureServices } from './createCaptureServices';
 import { createCoreServices } from './createCoreServices';
+import { createFocusServices } from './createFocusServices';
 import { createIdentityServices } from './createIdentityServices';
 import { createNotificationServices } from './createNotificationServices';
 import { createUiServices } from './createUiServices';
@@ -12,6 +13,7 @@ export function createPhoneServices(config: AppConfig): PlatformServices {
     ...createUiServices(),
     ...createCaptureServices(),
     ...createNotificationServices(),
+    ...createFocusServices(),
     ...createIdentityServices(config),
   };
 }

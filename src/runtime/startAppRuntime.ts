@@ -7,6 +7,7 @@ import type { AppRuntime } from './AppRuntime';
 import { createCoreRuntime } from './createCoreRuntime';
 import { LinkQueue } from './LinkQueue';
 import { startActionQueue } from './startActionQueue';
+import { startLockScreenUpdates } from './startLockScreenUpdates';
 import { startWidgetUpdates } from './startWidgetUpdates';
 
 /** Starts the store, sync and every observer that must also run without a screen. */
@@ -28,6 +29,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
     }),
     startWidgetUpdates(core.store, services),
     startActionQueue(core, services),
+    startLockScreenUpdates(core, services, i18n),
     notifier.stop,
     core.stop,
   ];

@@ -1,5 +1,6 @@
 import type { CaptureServices } from './CaptureServices';
 import type { CoreServices } from './CoreServices';
+import type { FocusServices } from './FocusServices';
 import type { IdentityServices } from './IdentityServices';
 import type { NotificationServices } from './NotificationServices';
 import type { UiServices } from './UiServices';
@@ -9,4 +10,5 @@ export type PlatformServices = CoreServices &
   UiServices &
   CaptureServices &
   NotificationServices &
-  IdentityServices;
+  IdentityServices &
+  FocusServices;

@@ -3,6 +3,7 @@ import {
   createFakeCoreServices,
   type FakeCoreOptions,
 } from './createFakeCoreServices';
+import { createFakeFocusServices } from './createFakeFocusServices';
 import { createFakeIdentityServices } from './createFakeIdentityServices';
 import { createFakeNotificationServices } from './createFakeNotificationServices';
 import { createFakeUiServices } from './createFakeUiServices';
@@ -13,6 +14,7 @@ export function createFakeServices(options?: FakeCoreOptions) {
     ...coreServices,
     ...createFakeUiServices(),
     ...createFakeCaptureServices(),
+    ...createFakeFocusServices(coreServices),
     ...createFakeIdentityServices(),
     ...createFakeNotificationServices(coreServices.clock),
   };

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { createCaptureServices } from './createCaptureServices';
 import { createCoreServices } from './createCoreServices';
+import { createFocusServices } from './createFocusServices';
 import { createIdentityServices } from './createIdentityServices';
 import { createNotificationServices } from './createNotificationServices';
 import { createUiServices } from './createUiServices';
@@ -11,6 +12,7 @@ export function createWebServices(apiUrl: string): PlatformServices {
     ...createUiServices(),
     ...createCaptureServices(),
     ...createNotificationServices(),
+    ...createFocusServices(),
     ...createIdentityServices(),
   };
 }
