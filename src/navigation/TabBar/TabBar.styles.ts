@@ -5,11 +5,14 @@ const BADGE_SIZE = 18;
 export const useStyles = createStyles(({ colors, surfaces }) => ({
   positioner: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     ...surfaces.floating,
     width: '100%',

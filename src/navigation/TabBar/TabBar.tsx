@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { selectInboxCount } from '../../redux/selectors';
 import { TABS } from '../tabs';
+import { BottomFade } from './BottomFade';
 import { useStyles } from './TabBar.styles';
 import { TabButton } from './TabButton';
 
@@ -27,7 +28,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   };
 
   return (
-    <View style={[styles.positioner, { bottom: insets.bottom }]}>
+    <View style={[styles.positioner, { paddingBottom: insets.bottom }]}>
+      <BottomFade />
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, labelKey, icon }) => (
           <TabButton

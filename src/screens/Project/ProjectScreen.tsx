@@ -7,6 +7,7 @@ import {
 } from '../../components/CaptureBar/CaptureBar';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { MissingList } from '../../components/MissingList/MissingList';
+import { OfflinePill } from '../../components/OfflinePill/OfflinePill';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
@@ -33,6 +34,7 @@ export function ProjectScreen(): ReactNode {
     // The sidebar switches projects by changing the route's parameter.
     <Fragment key={projectId}>
       <ProjectHeader project={project} />
+      <OfflinePill />
       <TaskList
         tasks={tasks}
         hidesProject
