@@ -6,4 +6,7 @@ export function addDeviceRoutes(server: InMemoryServer): void {
     body: { vapidPublicKey: 'vapid-public-key', apnsAvailable: true },
   }));
   server.addRoute('PUT', '/devices/:deviceId', () => ({ status: 204 }));
+  server.addRoute('PUT', '/devices/:deviceId/activity-token', () => ({
+    status: 204,
+  }));
 }

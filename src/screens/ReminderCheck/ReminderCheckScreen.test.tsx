@@ -133,7 +133,7 @@ describe('the Reminders section of Settings', () => {
     await pressButton(/Morning summary/);
 
     await fireEvent(
-      screen.getByRole('switch', { name: 'Send every morning' }),
+      screen.getByLabelText('Send every morning'),
       'valueChange',
       false,
     );
