@@ -36,5 +36,5 @@ def build_environment(ports: Ports) -> dict[str, str]:
         # Every client of a development server has the same address.
         "CODE_REQUESTS_PER_IP": UNLIMITED_RATE,
         "SIGN_IN_ATTEMPTS_PER_IP": UNLIMITED_RATE,
-        **build_identity_environment(ports),
+        **build_identity_environment(),
     }

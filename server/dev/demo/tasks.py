@@ -100,12 +100,24 @@ ROBIN_RESOLVED = (
     DemoTask(
         "Book the boiler service", TaskStatus.INBOX, project="Home", is_handed_off=True
     ),
-    DemoTask("Submit travel expenses", TaskStatus.DONE, day_offset=-3, project="Work"),
     DemoTask("Repair the old printer", TaskStatus.DROPPED, project="Home"),
     DemoTask("Try the 5 am running club", TaskStatus.DROPPED, age=timedelta(days=9)),
 )
 
-ROBIN_TASKS = (*ROBIN_INBOX, *ROBIN_TODAY, *ROBIN_LATER, *ROBIN_RESOLVED)
+ROBIN_DONE = tuple(
+    DemoTask(title, TaskStatus.DONE, -days_ago, project, age=timedelta(days=days_ago))
+    for title, project, days_ago in (
+        ("Change the smoke alarm battery", "Home", 1),
+        ("Agree on dates for Ghent", "Trip", 1),
+        ("Prepare the sprint demo", "Work", 2),
+        ("Pay the electricity bill", "Home", 2),
+        ("Submit travel expenses", "Work", 3),
+        ("Measure the hallway", "Home", 5),
+        ("Defrost the freezer", "Home", 8),
+    )
+)
+
+ROBIN_TASKS = (*ROBIN_INBOX, *ROBIN_TODAY, *ROBIN_LATER, *ROBIN_RESOLVED, *ROBIN_DONE)
 
 SAM_TASKS = (
     DemoTask(

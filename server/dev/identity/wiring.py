@@ -12,7 +12,6 @@ from dev.identity.provider import (
     LocalIdentityProvider,
 )
 from dev.identity.routes import ROUTE_PREFIX, create_router
-from dev.ports import Ports
 from sunup.core.clock import Clock
 from sunup.identities.apple import AppleProvider
 from sunup.identities.google import GoogleProvider
@@ -22,7 +21,7 @@ from sunup.services import Services
 from sunup.settings import Settings
 
 
-def build_identity_environment(ports: Ports) -> dict[str, str]:
+def build_identity_environment() -> dict[str, str]:
     private_key = ec.generate_private_key(ec.SECP256R1()).private_bytes(
         serialization.Encoding.PEM,
         serialization.PrivateFormat.PKCS8,

@@ -1,30 +1,60 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Iterable
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, Uuid, bindparam, func, update
+from sqlalchemy import (
+    ARRAY,
+    Integer,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+    true,
+    update,
+)
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
-from sunup.core.bulk import build_bulk_upsert, write_rows
 from sunup.core.models import get_table
 from sunup.sync.models import EntityType, SyncChangeRow, SyncCounterRow
 
-NEW_VERSIONS = (
-    func.unnest(
-        bindparam("user_ids", type_=ARRAY(Uuid)),
-        bindparam("versions", type_=ARRAY(BigInteger)),
-    )
-    .table_valued("user_id", "version")
-    .render_derived()
-)
 COUNTERS = get_table(SyncCounterRow)
-UPDATE_COUNTERS = (
-    update(COUNTERS)
-    .where(COUNTERS.c.user_id == NEW_VERSIONS.c.user_id)
-    .values(version=NEW_VERSIONS.c.version)
-    .returning(COUNTERS.c.user_id)
-)
-UPSERT_CHANGES = build_bulk_upsert(SyncChangeRow)
+CHANGES = get_table(SyncChangeRow)
+
+
+def build_append_statement() -> Insert:
+    """Advance each user's counter, and give each entity one of the new versions."""
+    entity_count = bindparam("entity_count", type_=Integer())
+    # A user whom this transaction deleted has no counter, and so gets no changes.
+    counters = (
+        update(COUNTERS)
+        .where(COUNTERS.c.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+        .values(version=COUNTERS.c.version + entity_count)
+        .returning(COUNTERS.c.user_id, COUNTERS.c.version)
+        .cte()
+    )
+    entities = (
+        func.unnest(bindparam("entity_ids", type_=ARRAY(Uuid)))
+        .table_valued("id", with_ordinality="ordinal")
+        .render_derived()
+    )
+    rows = select(
+        counters.c.user_id,
+        bindparam("type", type_=Text()),
+        entities.c.id,
+        counters.c.version - entity_count + entities.c.ordinal,
+    ).join_from(counters, entities, true())
+    statement = insert(CHANGES).from_select(
+        ["user_id", "entity_type", "entity_id", "version"], rows
+    )
+    return statement.on_conflict_do_update(
+        constraint=CHANGES.primary_key, set_={"version": statement.excluded.version}
+    )
+
+
+APPEND_CHANGES = build_append_statement()
 
 
 def create_change_log(session: Session, user_id: UUID) -> None:
@@ -43,48 +73,39 @@ def replace_epochs(session: Session) -> None:
 
 
 class ChangeBuffer:
-    """Numbers changes in memory, which is safe while the counters are locked."""
+    """Groups changes by entity type and readers, and writes each group at once."""
 
-    def __init__(self, locked_versions: Mapping[UUID, int]) -> None:
-        self._versions = dict(locked_versions)
-        self._changes: dict[UUID, dict[tuple[EntityType, UUID], int]] = defaultdict(
-            dict
+    def __init__(self, locked_user_ids: set[UUID]) -> None:
+        self._locked_user_ids = locked_user_ids
+        self._entity_ids: dict[tuple[EntityType, frozenset[UUID]], list[UUID]] = (
+            defaultdict(list)
         )
 
     @property
     def user_ids(self) -> set[UUID]:
-        return set(self._changes)
+        return {user_id for _, reader_ids in self._entity_ids for user_id in reader_ids}
 
     def add_changes(
         self,
         entity_type: EntityType,
-        entity_ids: Collection[UUID],
+        entity_ids: Iterable[UUID],
         user_ids: Iterable[UUID],
     ) -> None:
-        for user_id in user_ids:
-            if user_id not in self._versions:
-                raise RuntimeError(f"sync counter of user {user_id} is not locked")
-            for entity_id in entity_ids:
-                self._versions[user_id] += 1
-                self._changes[user_id][entity_type, entity_id] = self._versions[user_id]
+        reader_ids = frozenset(user_ids)
+        if unlocked_ids := reader_ids - self._locked_user_ids:
+            raise RuntimeError(
+                f"sync counter of user {min(unlocked_ids)} is not locked"
+            )
+        for entity_id in entity_ids:
+            self._entity_ids[entity_type, reader_ids].append(entity_id)
 
     def write_changes(self, session: Session) -> None:
-        if not self._changes:
-            return
-        parameters = {
-            "user_ids": list(self._changes),
-            "versions": [self._versions[user_id] for user_id in self._changes],
-        }
-        # A user whom this transaction deleted has no counter and gets no changes.
-        existing_user_ids = session.scalars(UPDATE_COUNTERS, parameters)
-        rows = [
-            {
-                "user_id": user_id,
-                "entity_type": entity_type,
-                "entity_id": entity_id,
-                "version": version,
+        for (entity_type, reader_ids), entity_ids in self._entity_ids.items():
+            unique_ids = list(dict.fromkeys(entity_ids))
+            parameters = {
+                "type": entity_type.value,
+                "user_ids": list(reader_ids),
+                "entity_ids": unique_ids,
+                "entity_count": len(unique_ids),
             }
-            for user_id in existing_user_ids
-            for (entity_type, entity_id), version in self._changes[user_id].items()
-        ]
-        write_rows(session, UPSERT_CHANGES, rows)
+            session.execute(APPEND_CHANGES, parameters)

@@ -23,7 +23,7 @@ SELECT_AFFECTED_USER_IDS = union(
 
 # The common lock order prevents deadlocks.
 LOCK_COUNTERS = (
-    select(SyncCounterRow.user_id, SyncCounterRow.version)
+    select(SyncCounterRow.user_id)
     .where(
         SyncCounterRow.user_id
         == any_(func.array(SELECT_AFFECTED_USER_IDS.scalar_subquery()))
@@ -35,22 +35,17 @@ LOCK_COUNTERS = (
 
 def lock_sync_counters(
     session: Session, actor_id: UUID, joining_project_id: UUID | None
-) -> dict[UUID, int]:
-    """Lock the counters of all affected users and return their versions by user id.
+) -> set[UUID]:
+    """Lock the counters of all affected users, and return their ids.
 
     It must come first in the transaction, which it may roll back and begin again.
     """
     parameters = {"actor_id": actor_id, "joining_project_id": joining_project_id}
     while True:
-        versions = {
-            row.user_id: row.version
-            for row in session.execute(LOCK_COUNTERS, parameters)
-        }
-        if actor_id not in versions:
+        locked_ids = set(session.scalars(LOCK_COUNTERS, parameters))
+        if actor_id not in locked_ids:
             raise UnauthorizedError(f"user {actor_id} has been deleted")
         # Someone may have joined a project while the statement above waited for a lock.
-        if versions.keys() >= set(
-            session.scalars(SELECT_AFFECTED_USER_IDS, parameters)
-        ):
-            return versions
+        if locked_ids >= set(session.scalars(SELECT_AFFECTED_USER_IDS, parameters)):
+            return locked_ids
         session.rollback()

@@ -46,7 +46,7 @@ class ProcessedMutationRow(Base):
     __tablename__ = "processed_mutations"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
+    user_id: Mapped[UserForeignKey] = mapped_column(primary_key=True, index=True)
     status: Mapped[MutationStatus]
     error_code: Mapped[str | None]
     canonical_id: Mapped[UUID | None]
