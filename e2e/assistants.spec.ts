@@ -5,11 +5,16 @@ import { clickButton } from './support/clickButton';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
-/** Starts in Settings and connects the official MCP client with the configuration that the app shows. */
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+/** Starts in Settings and connects the official MCP client with the configuration that the app copies. */
 async function connectClient(page: Page): Promise<Client> {
   await clickButton(page, 'Connect an assistant');
   await clickButton(page, 'Allow and connect');
-  const configuration = await page.getByText('mcpServers').innerText();
+  await clickButton(page, 'Copy the configuration');
+  const configuration = await page.evaluate(() =>
+    navigator.clipboard.readText(),
+  );
   await clickButton(page, 'Done');
 
   const { url, headers } = JSON.parse(configuration).mcpServers.sunup;

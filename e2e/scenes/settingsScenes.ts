@@ -19,6 +19,12 @@ async function openSettingsSheet(context: SceneContext, rowName: string) {
   await context.page.getByRole('dialog').waitFor();
 }
 
+async function openCredentials({ page, robin, t }: SceneContext) {
+  await openApp(page, robin, '/settings/assistants/new');
+  await clickButton(page, t('accounts.connect.confirm'));
+  await page.getByText(t('accounts.connect.shownOnce')).waitFor();
+}
+
 export const settingsScenes: Scenes = {
   settings: context => openSettings(context),
   'settings-long-content': async context => {
@@ -67,9 +73,10 @@ export const settingsScenes: Scenes = {
     openApp(page, robin, '/settings/delete-account'),
   'assistant-consent': ({ page, robin }) =>
     openApp(page, robin, '/settings/assistants/new'),
-  'assistant-credentials': async ({ page, robin, t }) => {
-    await openApp(page, robin, '/settings/assistants/new');
-    await clickButton(page, t('accounts.connect.confirm'));
-    await page.getByText(t('accounts.connect.shownOnce')).waitFor();
+  'assistant-credentials': openCredentials,
+  'assistant-token-not-copied': async context => {
+    await openCredentials(context);
+    await clickButton(context.page, context.t('accounts.connect.done'));
+    await context.page.getByRole('dialog').waitFor();
   },
 };

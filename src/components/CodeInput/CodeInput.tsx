@@ -56,6 +56,7 @@ export function CodeInput({
         <TextInput
           aria-label={t('accounts.code.label')}
           value={code}
+          selection={{ start: code.length, end: code.length }}
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

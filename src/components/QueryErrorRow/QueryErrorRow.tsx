@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessageKey } from '../../services/api/getErrorMessageKey';
+import { ActionRow } from '../ActionRow/ActionRow';
 import { Button } from '../Button/Button';
-import { Row } from '../Row/Row';
 
 type Props = { errorCode: string; onRetry: () => void };
 
@@ -12,7 +12,7 @@ export function QueryErrorRow({ errorCode, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Row
+    <ActionRow
       icon={CloudOff}
       title={t('accounts.loadFailed')}
       subtitle={t(getErrorMessageKey(errorCode))}

@@ -16,6 +16,7 @@ import { EmailMessage } from '../EmailMessage/EmailMessage';
 import { FormScreen } from '../FormScreen/FormScreen';
 import { PasswordField } from '../PasswordField/PasswordField';
 import { ResendCodeButton } from '../ResendCodeButton/ResendCodeButton';
+import { Text } from '../Text/Text';
 import type { TextInputHandle } from '../TextInput/TextInput';
 
 type Props = {
@@ -70,6 +71,7 @@ export function SetPasswordForm({
         onChange={changeCode}
         onComplete={() => passwordRef.current?.focus()}
       />
+      <Text color="onSurfaceVariant">{t('accounts.password.rule')}</Text>
       <PasswordField
         ref={passwordRef}
         label={t('accounts.password.newLabel')}

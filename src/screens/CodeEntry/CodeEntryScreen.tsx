@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { CodeInput } from '../../components/CodeInput/CodeInput';
 import { EmailMessage } from '../../components/EmailMessage/EmailMessage';
+import { ErrorText } from '../../components/ErrorText/ErrorText';
 import { FormScreen } from '../../components/FormScreen/FormScreen';
 import { ResendCodeButton } from '../../components/ResendCodeButton/ResendCodeButton';
 import { isCodeError } from '../../domain/signInCode';
@@ -55,10 +56,11 @@ export function CodeEntryScreen({
     >
       <CodeInput
         code={code}
-        error={error}
+        error={canRetry ? null : error}
         onChange={changeCode}
         onComplete={submitCode}
       />
+      {canRetry && error ? <ErrorText message={error} /> : null}
       {(isPending || canRetry) && (
         <Button
           label={t(isPending ? 'accounts.code.checking' : 'common.tryAgain')}

@@ -111,12 +111,24 @@ it.each([
 it('lists the new assistant on return to Settings', async () => {
   await openConsentStep();
   await pressButton('Allow and connect');
+  await pressButton('Copy the token');
 
   await pressButton('Done');
 
   expect(
     screen.getByRole('button', { name: 'Revoke Laptop' }),
   ).toBeOnTheScreen();
+});
+
+it('asks before discarding a token that was not copied', async () => {
+  await openConsentStep();
+  await pressButton('Allow and connect');
+  await pressButton('Back');
+  expect(screen.getByText(CREDENTIALS.token)).toBeOnTheScreen();
+
+  await pressButton('Leave anyway');
+
+  expect(screen.queryByText(CREDENTIALS.token)).toBeNull();
 });
 
 it('shows when an assistant was last used', async () => {

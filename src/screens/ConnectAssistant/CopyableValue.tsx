@@ -7,9 +7,13 @@ import { Text } from '../../components/Text/Text';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useStyles } from './CopyableValue.styles';
 
-type Props = { kind: 'url' | 'token' | 'configuration'; value: string };
+type Props = {
+  kind: 'url' | 'token' | 'configuration';
+  value: string;
+  onCopy?: () => void;
+};
 
-export function CopyableValue({ kind, value }: Props): ReactNode {
+export function CopyableValue({ kind, value, onCopy }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const copyText = useCopyText();
@@ -28,7 +32,10 @@ export function CopyableValue({ kind, value }: Props): ReactNode {
         icon={Copy}
         label={t(`accounts.connect.${kind}.copy`)}
         variant="tonal"
-        onPress={() => copyText(value)}
+        onPress={() => {
+          copyText(value);
+          onCopy?.();
+        }}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Group } from '../../components/Group/Group';
@@ -9,6 +9,7 @@ import { StackScreen } from '../../components/StackScreen/StackScreen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AssistantCredentials } from '../../services/generated';
 import { CopyableValue } from './CopyableValue';
+import { UncopiedTokenSheet } from './UncopiedTokenSheet';
 
 function formatConfiguration({ url, token }: AssistantCredentials): string {
   const sunup = {
@@ -26,6 +27,7 @@ export function CredentialsStep({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isTokenCopied, setIsTokenCopied] = useState(false);
   useAnnouncement(t('accounts.connect.shownOnceTitle'));
 
   return (
@@ -45,14 +47,20 @@ export function CredentialsStep({
       />
       <Group footnote={t('accounts.connect.setup')}>
         <CopyableValue kind="url" value={credentials.url} />
-        <CopyableValue kind="token" value={credentials.token} />
+        <CopyableValue
+          kind="token"
+          value={credentials.token}
+          onCopy={() => setIsTokenCopied(true)}
+        />
       </Group>
       <Group footnote={t('accounts.connect.configuration.note')}>
         <CopyableValue
           kind="configuration"
           value={formatConfiguration(credentials)}
+          onCopy={() => setIsTokenCopied(true)}
         />
       </Group>
+      <UncopiedTokenSheet isTokenCopied={isTokenCopied} />
     </StackScreen>
   );
 }

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow/ActionRow';
 import { Button } from '../../components/Button/Button';
-import { Row } from '../../components/Row/Row';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Assistant } from '../../services/generated';
 
@@ -16,7 +16,7 @@ export function AssistantRow({
   const { formatDayAndTime } = useDateFormat();
 
   return (
-    <Row
+    <ActionRow
       icon={Sparkles}
       tone="primary"
       title={label}

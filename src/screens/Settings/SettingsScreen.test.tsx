@@ -93,7 +93,7 @@ it('offers to change the password once one is saved', async () => {
   await pressButton('Create a password');
   await pressButton('Email me a code');
   await fillField('6-digit code', SIGN_IN_CODE);
-  await fillField('New password (10+ characters)', 'early bird 42');
+  await fillField('New password', 'early bird 42');
 
   await pressButton('Save password');
 

@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow/ActionRow';
 import { Button } from '../../components/Button/Button';
 import { Group } from '../../components/Group/Group';
 import { QueryErrorRow } from '../../components/QueryErrorRow/QueryErrorRow';
-import { Row } from '../../components/Row/Row';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { OnlineQuery } from '../../hooks/useOnlineQuery';
@@ -34,7 +34,7 @@ export function InviteGroup({ query, onRevoke }: Props): ReactNode {
   return (
     <Group title={t('accounts.share.invited')}>
       {invites?.map(invite => (
-        <Row
+        <ActionRow
           key={invite.id}
           icon={Mail}
           title={invite.email}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow/ActionRow';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Button } from '../../components/Button/Button';
 import { Group } from '../../components/Group/Group';
-import { Row } from '../../components/Row/Row';
 import { Text } from '../../components/Text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectUserId } from '../../redux/selectors';
@@ -47,7 +47,7 @@ export function MemberGroup({ members, onRemove }: Props): ReactNode {
       {members.map(member => {
         const isCurrentUser = member.userId === userId;
         return (
-          <Row
+          <ActionRow
             key={member.userId}
             leading={
               <Avatar

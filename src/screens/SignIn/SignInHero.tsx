@@ -9,6 +9,7 @@ import { useStyles } from './SignInScreen.styles';
 
 const ICON_TO_WINDOW_HEIGHT_RATIO = 0.105;
 
+/** Sits above the sign-in form on a phone, and beside every signed-out screen in a wide window. */
 export function SignInHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { createStyles, radius, sizes, spacing } from '../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   page: { flexGrow: 1 },
-  widePage: { flexDirection: 'row' },
+  widePage: { justifyContent: 'center' },
   hero: {
     flexGrow: 1,
     alignItems: 'center',
@@ -13,10 +13,14 @@ export const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.primaryContainer,
   },
-  wideHero: { flexBasis: 0, margin: spacing.lg, borderRadius: radius.sheet },
+  wideHero: {
+    flexBasis: 0,
+    margin: spacing.lg,
+    marginRight: 0,
+    borderRadius: radius.sheet,
+  },
   appName: { marginTop: spacing.lg, marginBottom: spacing.xs },
-  panel: { alignItems: 'center', paddingTop: spacing.xxxl },
-  widePanel: { flex: 1, justifyContent: 'center' },
+  panel: { alignItems: 'center', paddingTop: spacing.xxl },
   form: {
     width: '100%',
     maxWidth: sizes.dialog,

@@ -14,7 +14,6 @@ import type { IdentityServices } from '../../services/IdentityServices';
 
 const EMAIL = 'maya@example.com';
 const LOCALE_FIELDS = { locale: 'en-US', timezone: TEST_TIMEZONE };
-const NEW_PASSWORD_LABEL = 'New password (10+ characters)';
 
 const renderSignIn = (identityServices: Partial<IdentityServices> = {}) =>
   renderApp({
@@ -138,7 +137,7 @@ describe('password', () => {
   async function submitNewPassword(password: string) {
     await pressButton('Create or reset a password');
     await fillField('6-digit code', SIGN_IN_CODE);
-    await fillField(NEW_PASSWORD_LABEL, password);
+    await fillField('New password', password);
     await pressButton('Save password');
   }
 

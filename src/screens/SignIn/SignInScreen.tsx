@@ -43,14 +43,8 @@ export function SignInScreen({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.page, isWide && styles.widePage]}
     >
-      <SignInHero />
-      <View
-        style={[
-          styles.panel,
-          isWide && styles.widePanel,
-          { paddingBottom: insets.bottom },
-        ]}
-      >
+      {!isWide && <SignInHero />}
+      <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         <View style={styles.form}>
           <EmailField
             value={email}
