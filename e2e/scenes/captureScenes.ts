@@ -49,7 +49,7 @@ export const captureScenes: Scenes = {
   'inbox-not-loaded': async ({ page, robin, t }) => {
     await page.route(PULL_URL, route => route.abort());
     await openApp(page, robin);
-    await page.getByText(t('capture.inbox.notLoadedTitle')).waitFor();
+    await page.getByText(t('review.firstPull.offlineTitle')).waitFor();
   },
   'inbox-empty-offline': async ({ page, t }) => {
     await openApp(page, await TestAccount.create());

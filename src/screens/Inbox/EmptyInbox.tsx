@@ -1,18 +1,16 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FirstPullState } from '../../components/FirstPullState/FirstPullState';
 import { IconButton } from '../../components/IconButton/IconButton';
-import { SkeletonList } from '../../components/SkeletonList/SkeletonList';
 import { Text } from '../../components/Text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCopyText } from '../../hooks/useCopyText';
 import {
   selectCurrentUser,
   selectHasFinishedFirstPull,
-  selectIsOffline,
 } from '../../redux/selectors';
 import { useStyles } from './InboxScreen.styles';
 
@@ -23,19 +21,9 @@ export function EmptyInbox(): ReactNode {
   const copyText = useCopyText();
   const user = useAppSelector(selectCurrentUser);
   const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
-  const isOffline = useAppSelector(selectIsOffline);
 
   if (!hasFinishedFirstPull || !user) {
-    return isOffline ? (
-      <EmptyState
-        icon={CloudOff}
-        tone="warning"
-        title={t('capture.inbox.notLoadedTitle')}
-        message={t('capture.inbox.notLoadedMessage')}
-      />
-    ) : (
-      <SkeletonList />
-    );
+    return <FirstPullState />;
   }
   return (
     <EmptyState

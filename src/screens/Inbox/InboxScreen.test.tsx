@@ -126,7 +126,7 @@ describe('an Inbox without tasks', () => {
 
     await renderApp({ services });
 
-    expect(screen.getByText('Can’t load your tasks')).toBeOnTheScreen();
+    expect(screen.getByText('Your tasks haven’t loaded yet')).toBeOnTheScreen();
   });
 });
 
@@ -138,6 +138,18 @@ describe('the Inbox capture bar', () => {
     await renderApp({ path: 'inbox?capture=1' });
 
     expect(focusMock).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains notifications after the first typed reminder', async () => {
+    const services = createFakeServices();
+    services.notificationPermissions.state.notifications = 'undetermined';
+    await renderApp({ services });
+
+    await captureText('Call Sam tomorrow 9am');
+
+    expect(
+      screen.getByRole('button', { name: 'Allow notifications' }),
+    ).toBeOnTheScreen();
   });
 
   it('takes focus again each time the capture link opens', async () => {

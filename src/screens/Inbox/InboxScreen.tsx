@@ -8,25 +8,24 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type FlatList } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {
   CAPTURE_BAR_CLEARANCE,
   CaptureBar,
   type CaptureBarHandle,
 } from '../../components/CaptureBar/CaptureBar';
 import { useHeaderScroll } from '../../components/TabHeader/useHeaderScroll';
+import { ROW_TRANSITION } from '../../components/TaskCard/rowTransition';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { TabParamList } from '../../navigation/routes';
 import { selectInboxTasks } from '../../redux/selectors';
 import type { Task } from '../../services/generated';
-import { durationsMs } from '../../theme';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxHeader } from './InboxHeader';
 import { InboxRow } from './InboxRow';
 import { useStyles } from './InboxScreen.styles';
 
-const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
 /** In viewports. A save moves every mounted row, so this is far below the default of 21. */
 const WINDOW_SIZE = 5;
 

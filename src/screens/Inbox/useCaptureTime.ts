@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toCalendarDate } from '../../domain/calendarDate';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { usePastTimeFormat } from '../../hooks/usePastTimeFormat';
 import { useRuntime } from '../../hooks/useRuntime';
 import { selectClockOffsetMs } from '../../redux/selectors';
 
@@ -21,7 +20,7 @@ export function useCaptureTime(createdAt: string): CaptureTime {
     store,
     services: { clock },
   } = useRuntime();
-  const { today, formatTime, formatPastDay } = useDateFormat();
+  const formatPastTime = usePastTimeFormat();
   const [initialAgeMs] = useState(
     () =>
       clock.now() +
@@ -41,11 +40,8 @@ export function useCaptureTime(createdAt: string): CaptureTime {
     [isJustNow, initialAgeMs, clock],
   );
 
-  const date = toCalendarDate(createdAt);
-  const timeOrDay =
-    date === today ? formatTime(createdAt) : formatPastDay(date);
   return {
-    label: isJustNow ? t('capture.inbox.justNow') : timeOrDay,
+    label: isJustNow ? t('capture.inbox.justNow') : formatPastTime(createdAt),
     isNew: initialAgeMs < NEW_TASK_AGE_MS,
   };
 }
