@@ -2,19 +2,17 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { groupIntoSections } from '../../domain/taskSections';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { selectHasFinishedFirstPull, selectToday } from '../../redux/selectors';
 import type { Task } from '../../services/generated';
-import { durationsMs } from '../../theme';
 import { FirstPullState } from '../FirstPullState/FirstPullState';
 import { SectionTitle } from '../SectionTitle/SectionTitle';
+import { ROW_TRANSITION } from '../TaskCard/rowTransition';
 import { useStyles } from './TaskList.styles';
 import { TaskListRow } from './TaskListRow';
-
-const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
 
 const SECTION_TITLE_KEYS = {
   inbox: 'common.inbox',
