@@ -123,6 +123,20 @@ test('holding a dragged row at the bottom edge scrolls to the end', async ({
     .toEqual([...MANY_TITLES.slice(1), 'Task 10']);
 });
 
+test('a drop keeps the scroll position', async ({ page, account }) => {
+  await openToday(page, account, MANY_TITLES);
+  await getRow(page, 'Task 33').scrollIntoViewIfNeeded();
+
+  const drag = await liftRow(page, 'Task 31', 'touch');
+  await drag.moveBy(0, -60);
+  await drag.release();
+
+  await expect(page.getByRole('checkbox').nth(20)).toHaveAccessibleName(
+    'Task 31',
+  );
+  await expect(getRow(page, 'Task 31')).toBeInViewport();
+});
+
 test('a vertical swipe scrolls the list', async ({ page, account }) => {
   await openToday(page, account, MANY_TITLES);
 

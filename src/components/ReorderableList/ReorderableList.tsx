@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import Animated, {
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useComposedEventHandler,
+  useSharedValue,
   type AnimatedRef,
   type ScrollHandlerProcessed,
 } from 'react-native-reanimated';
@@ -55,10 +57,16 @@ export function ReorderableList({
     [frozenRows, rowKeys, reorderableCount],
   );
 
-  const dragValues = useDragValues(
-    useScrollOffset(listRef),
-    rows.reorderableCount,
-  );
+  const scrollOffset = useSharedValue(0);
+  const trackScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
+  const trackAndForwardScroll = useComposedEventHandler([
+    trackScrollOffset,
+    onScroll,
+  ]);
+
+  const dragValues = useDragValues(scrollOffset, rows.reorderableCount);
   const { viewportRef, onContentSizeChange } = useAutoScroll({
     listRef,
     dragValues,
@@ -105,7 +113,7 @@ export function ReorderableList({
           // Android would clip a dragged row once its original frame has scrolled out of view.
           removeClippedSubviews={false}
           scrollEventThrottle={1}
-          onScroll={isDragging ? undefined : onScroll}
+          onScroll={isDragging ? trackScrollOffset : trackAndForwardScroll}
           onContentSizeChange={onContentSizeChange}
           contentContainerStyle={[
             contentContainerStyle,

@@ -18,7 +18,7 @@ type CellMotion = {
 
 /** Lifts the row at `index` while it is dragged, or shifts it when the dragged row passes it. */
 export function useCellMotion(index: number): CellMotion {
-  const { dropCount, drag, dragOffset, dropTarget, rowHeights } =
+  const { dropCount, drag, pointer, dragOffset, dropTarget, rowHeights } =
     useReorderContext();
 
   const isDragged = useDerivedValue(
@@ -39,9 +39,10 @@ export function useCellMotion(index: number): CellMotion {
     return index < fromIndex && index >= toIndex ? draggedHeight : 0;
   });
   const shift = useDerivedValue(() => withTiming(targetShift.get(), TIMING));
-  const lift = useDerivedValue(() =>
-    withTiming(isDragged.get() ? 1 : 0, TIMING),
+  const isHeld = useDerivedValue(
+    () => isDragged.get() && pointer.get() !== null,
   );
+  const lift = useDerivedValue(() => withTiming(isHeld.get() ? 1 : 0, TIMING));
 
   const cellStyle = useAnimatedStyle(() => ({
     zIndex: isDragged.get() ? 1 : 0,

@@ -52,7 +52,7 @@ export function useDragValues(
   );
 
   useAnimatedReaction(
-    () => dropTarget.get()?.index ?? null,
+    () => (pointer.get() && dropTarget.get()?.index) ?? null,
     (index, previousIndex) => {
       if (index !== null && previousIndex !== null && index !== previousIndex) {
         scheduleOnRN(playHaptic, 'selection');

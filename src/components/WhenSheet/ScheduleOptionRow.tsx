@@ -1,25 +1,9 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScheduleOption } from '../../domain/scheduleOptions';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { Row } from '../Row/Row';
-
-const APPEARANCES = {
-  reminderDay: {
-    icon: Bell,
-    tone: 'warning',
-    titleKey: 'review.when.reminderDay',
-  },
-  today: { icon: Sun, tone: 'primary', titleKey: 'common.today' },
-  tomorrow: { icon: Sunrise, tone: 'warning', titleKey: 'common.tomorrow' },
-  nextWeek: { icon: CalendarRange, tone: 'info', titleKey: 'common.nextWeek' },
-  someday: { icon: Archive, tone: 'neutral', titleKey: 'common.someday' },
-} as const;
+import { SCHEDULE_APPEARANCES } from './scheduleAppearances';
 
 const DATE_FORMAT = {
   weekday: 'short',
@@ -32,7 +16,7 @@ type Props = { option: ScheduleOption; onPress: () => void };
 export function ScheduleOptionRow({ option, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const { icon, tone, titleKey } = APPEARANCES[option.id];
+  const { icon, tone, titleKey } = SCHEDULE_APPEARANCES[option.id];
 
   return (
     <Row

@@ -15,14 +15,13 @@ export const useStyles = createStyles(({ surfaces }) => ({
     borderRadius: radius.reviewCard,
   },
   secondCard: {
-    opacity: 0.8,
     transform: [
       { translateY: SECOND_CARD.translateY },
       { scaleX: SECOND_CARD.scaleX },
     ],
   },
   thirdCard: {
-    opacity: 0.5,
+    opacity: 0.7,
     transform: [
       { translateY: 2 * SECOND_CARD.translateY },
       { scaleX: SECOND_CARD.scaleX ** 2 },

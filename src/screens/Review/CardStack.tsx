@@ -10,7 +10,6 @@ const MIN_HEIGHT = 250;
 const MAX_HEIGHT_SCALE = 1.6;
 
 type Props = {
-  task: Task;
   session: ReviewSession;
   renderCard: (task: Task) => ReactNode;
   onSwipeRight: () => void;
@@ -18,14 +17,18 @@ type Props = {
 };
 
 export function CardStack({
-  task,
   session,
   renderCard,
   ...swipeHandlers
 }: Props): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { remainingCount, exitingChoice, undoneChoice } = session;
+  const {
+    currentTask: task,
+    remainingCount,
+    exitingChoice,
+    undoneChoice,
+  } = session;
 
   // The cards are keyed siblings, so the chosen one stays mounted and exits from where it was released.
   return (
@@ -37,16 +40,18 @@ export function CardStack({
     >
       {remainingCount > 2 && <View style={[styles.card, styles.thirdCard]} />}
       {remainingCount > 1 && <View style={[styles.card, styles.secondCard]} />}
-      <SwipeableCard
-        key={task.id}
-        undoneOutcome={
-          undoneChoice?.task.id === task.id ? undoneChoice.outcome : undefined
-        }
-        {...swipeHandlers}
-      >
-        {renderCard(task)}
-      </SwipeableCard>
-      {exitingChoice && exitingChoice.task.id !== task.id && (
+      {task && (
+        <SwipeableCard
+          key={task.id}
+          undoneOutcome={
+            undoneChoice?.task.id === task.id ? undoneChoice.outcome : undefined
+          }
+          {...swipeHandlers}
+        >
+          {renderCard(task)}
+        </SwipeableCard>
+      )}
+      {exitingChoice && exitingChoice.task.id !== task?.id && (
         <SwipeableCard
           key={exitingChoice.task.id}
           exitOutcome={exitingChoice.outcome}

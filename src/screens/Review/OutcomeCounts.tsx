@@ -37,7 +37,10 @@ export function OutcomeCounts({ taskIds }: Props): ReactNode {
             key={outcome}
             accessible
             role="img"
-            aria-label={t('common.labelWithCount', { label, count })}
+            aria-label={t('review.summary.outcomeCount', {
+              label,
+              total: count,
+            })}
             style={styles.count}
           >
             <Text variant="heading" color={count > 0 ? 'onSurface' : 'outline'}>

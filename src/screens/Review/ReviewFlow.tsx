@@ -19,7 +19,7 @@ const LIVE_REGION = Platform.OS === 'web' ? 'polite' : 'off';
 
 type Props = { onRestart: () => void; onClose: () => void };
 
-/** One pass over the tasks that are in the Inbox when it mounts. */
+/** One pass over the tasks that are in the Inbox at its start. */
 export function ReviewFlow({ onRestart, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,7 +27,9 @@ export function ReviewFlow({ onRestart, onClose }: Props): ReactNode {
   const { taskIds, currentTask, canUndo, undoChoice } = session;
   const total = taskIds.length;
   const reviewedCount = total - session.remainingCount;
-  const progress = { position: reviewedCount + 1, total };
+  const progress = { position: Math.min(reviewedCount + 1, total), total };
+  // The summary waits until the last card has left.
+  const visibleTask = currentTask ?? session.exitingChoice?.task;
 
   useKeyboardShortcuts({ u: undoChoice });
   useAnnouncement(
@@ -41,7 +43,7 @@ export function ReviewFlow({ onRestart, onClose }: Props): ReactNode {
       <View aria-live={LIVE_REGION} style={styles.header}>
         <StackHeader
           title={
-            currentTask
+            visibleTask
               ? t('review.card.progress', progress)
               : t('review.card.title')
           }
@@ -62,8 +64,8 @@ export function ReviewFlow({ onRestart, onClose }: Props): ReactNode {
         )}
       </View>
       <OfflinePill />
-      {currentTask ? (
-        <ReviewStep task={currentTask} session={session} />
+      {visibleTask ? (
+        <ReviewStep task={visibleTask} session={session} />
       ) : (
         <ReviewSummary taskIds={taskIds} onRestart={onRestart} />
       )}

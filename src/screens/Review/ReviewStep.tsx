@@ -75,7 +75,6 @@ export function ReviewStep({ task, session }: Props): ReactNode {
           ]}
         >
           <CardStack
-            task={task}
             session={session}
             onSwipeRight={chooseToday}
             onSwipeLeft={chooseLater}

@@ -1,4 +1,4 @@
-import { createStyles, sizes, spacing, typography } from '../../theme';
+import { createStyles, radius, sizes, spacing, typography } from '../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   texts: {
@@ -12,6 +12,15 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingVertical: (sizes.touchTarget - typography.heading.lineHeight) / 2,
   },
   notes: { minHeight: sizes.touchTarget, color: colors.onSurfaceVariant },
-  error: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.errorContainer,
+  },
+  errorText: { flex: 1 },
   source: { alignItems: 'center' },
 }));

@@ -12,12 +12,13 @@ import { useTaskActions } from '../../hooks/useTaskActions';
 import { selectTaskById } from '../../redux/selectors';
 import { DeleteTaskButton } from './DeleteTaskButton';
 import { ProjectGroup } from './ProjectGroup';
+import { DraftError } from './DraftError';
+import { MainAction } from './MainAction';
 import { MissingTask } from './MissingTask';
 import { ScheduleGroup } from './ScheduleGroup';
 import { StatusNotice } from './StatusNotice';
 import { useStyles } from './TaskDetail.styles';
-import { TaskDetailFooter } from './TaskDetailFooter';
-import { TaskTextField } from './TaskTextField';
+import { TaskTextFields } from './TaskTextFields';
 
 type Props = { taskId: string; isPane?: boolean; onClose: () => void };
 
@@ -47,7 +48,13 @@ export function TaskDetail({
     <StackScreen
       leading={closeButton}
       trailing={<DeleteTaskButton task={task} onDeleted={onClose} />}
-      footer={<TaskDetailFooter task={task} />}
+      footer={
+        <>
+          <DraftError taskId={taskId} field="title" />
+          <DraftError taskId={taskId} field="notes" />
+          <MainAction task={task} />
+        </>
+      }
     >
       <View style={styles.texts}>
         <Checkbox
@@ -55,10 +62,7 @@ export function TaskDetail({
           isChecked={isDone}
           onPress={() => (isDone ? reopenTask(taskId) : completeTask(taskId))}
         />
-        <View style={styles.fields}>
-          <TaskTextField task={task} field="title" />
-          <TaskTextField task={task} field="notes" />
-        </View>
+        <TaskTextFields task={task} />
       </View>
       <StatusNotice task={task} />
       <ScheduleGroup task={task} />

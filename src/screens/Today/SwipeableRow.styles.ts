@@ -1,6 +1,6 @@
 import { createStyles, radius, spacing } from '../../theme';
 
-export const ACTION_WIDTH = 78;
+export const ACTION_WIDTH = 82;
 
 export const useStyles = createStyles(() => ({
   // The default would clip the card's shadow.

@@ -1,9 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckableTaskCard } from '../../components/TaskCard/CheckableTaskCard';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useStartFocus } from '../../hooks/useStartFocus';
 import { selectTaskById } from '../../redux/selectors';
 import { SwipeableRow } from './SwipeableRow';
 import type { RowAction, SwipeAction } from './SwipeActionButton';
@@ -31,6 +33,7 @@ export const TodayRow = memo(function TodayRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const moveTask = useMoveTask();
+  const startFocus = useStartFocus();
   const task = useAppSelector(state => selectTaskById(state, taskId));
 
   if (!task) {
@@ -49,6 +52,12 @@ export const TodayRow = memo(function TodayRow({
       icon: Bell,
       tone: 'warning',
       onPress: () => onRemind(taskId),
+    },
+    {
+      name: 'focus',
+      icon: Timer,
+      tone: 'primary',
+      onPress: () => startFocus(taskId),
     },
   ];
   const actions: RowAction[] = [...swipeActions];
