@@ -77,6 +77,14 @@ export const reminderScenes: Scenes = {
     await page.getByRole('dialog').getByRole('button').last().click();
     await page.getByText(t('reminders.permission.reminderMessage')).waitFor();
   },
+  'reminder-permission-focus': async ({ page, robin, t }) => {
+    await setNotificationPermission(page, 'default');
+    await openApp(page, robin, '/focus');
+    await page
+      .getByRole('button', { name: t('focus.start'), exact: true })
+      .click();
+    await page.getByText(t('reminders.notification.focusEndTitle')).waitFor();
+  },
   'reminder-banner': context => fireReminders(context, ['Take the bins out']),
   'reminder-banner-long': context =>
     fireReminders(context, [LONG_TITLE, LONG_TITLE]),

@@ -15,7 +15,7 @@ import { usePermissionChecks } from '../../hooks/usePermissionChecks';
 import { useServices } from '../../hooks/useServices';
 import { updateUser } from '../../redux/thunks';
 import type { User } from '../../services/generated';
-import { useTheme } from '../../theme';
+import { LIGHT_THEME, useTheme } from '../../theme';
 
 type Props = { user: User; isVisible: boolean; onClose: () => void };
 
@@ -43,6 +43,8 @@ export function MorningSummarySheet({ user, ...sheetProps }: Props): ReactNode {
                 dispatch(updateUser({ summaryEnabled }));
               }}
               trackColor={{ true: colors.accent, false: colors.outline }}
+              // White in both themes, as on iOS.
+              thumbColor={LIGHT_THEME.colors.surface}
             />
           }
         />
