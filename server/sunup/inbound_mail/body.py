@@ -3,7 +3,7 @@
 import re
 from email.message import Message
 
-from sunup.inbound_mail.decoding import decode_text, normalize_text
+from sunup.inbound_mail.decoding import decode_text, normalize_text, read_header
 from sunup.inbound_mail.flowed_text import unwrap_flowed_text
 from sunup.inbound_mail.html_text import convert_html_to_text
 
@@ -37,6 +37,9 @@ def read_inline_text(part: Message, max_length: int) -> str:
         return read_text_part(part)[:max_length]
     if part.get_content_maintype() != "multipart":
         return ""
+    if not part.is_multipart():
+        # The boundary is missing, so the parser has left the content as text.
+        return read_text_part(part)[:max_length]
 
     subparts = list_subparts(part)
     if content_type == "multipart/alternative":
@@ -51,12 +54,13 @@ def read_inline_text(part: Message, max_length: int) -> str:
 
 
 def list_subparts(part: Message) -> list[Message]:
-    # A multipart whose boundary is missing has a string as its payload.
-    payload = part.get_payload() if part.is_multipart() else []
-    return [subpart for subpart in payload if isinstance(subpart, Message)]
+    return [subpart for subpart in part.get_payload() if isinstance(subpart, Message)]
 
 
 def read_text_part(part: Message) -> str:
+    if encoding := read_header(part, "content-transfer-encoding"):
+        # `get_payload` does not recognise a value with a trailing space.
+        part.replace_header("content-transfer-encoding", encoding)
     content = part.get_payload(decode=True)
     assert isinstance(content, bytes), "a text part has no subparts"
     text = decode_text(content[:MAX_PART_SIZE_BYTES], part.get_content_charset())

@@ -11,8 +11,8 @@ import webencodings
 ENCODED_WORD = r"=\?[\w.:*-]+\?[BbQq]\?[ ->@-~]*\?="
 # Adjacent words are decoded together, because a character can span two of them.
 ENCODED_WORDS_PATTERN = re.compile(rf"{ENCODED_WORD}(?:\s*{ENCODED_WORD})*", re.ASCII)
-# Control characters other than whitespace, and the byte order mark.
-UNPRINTABLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f\ufeff]")
+# Terminal colour codes, control characters other than whitespace, and the BOM.
+UNPRINTABLE_PATTERN = re.compile(r"\x1b\[[0-9;]*m|[\x00-\x08\x0e-\x1f\x7f\ufeff]")
 MAX_HEADER_LENGTH = 64 * 1024
 
 

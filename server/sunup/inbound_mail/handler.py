@@ -8,7 +8,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from sunup.core.errors import RateLimitedError
 from sunup.inbound_mail.decoding import normalize_text
-from sunup.inbound_mail.parser import ParsedMail, parse_mail
+from sunup.inbound_mail.parser import MALFORMED_MAIL_ERRORS, ParsedMail, parse_mail
 from sunup.inbound_mail.service import create_mail_task, find_user_id_by_alias
 from sunup.services import Services
 from sunup.sync.transaction import begin_write
@@ -66,8 +66,9 @@ def deliver_message(
     """Return the SMTP reply. A retry skips the recipients that have the message."""
     try:
         mail = parse_mail(content)
-    except RecursionError:
-        return "554 5.6.0 MIME parts are nested too deeply"
+    except MALFORMED_MAIL_ERRORS:
+        logger.exception("inbound mail refused")
+        return "554 5.6.0 message has malformed MIME or HTML"
 
     reply = ACCEPTED_REPLY
     for alias in set(map(extract_alias, recipients)):

@@ -18,9 +18,11 @@ BLOCK_EDGES_PATTERN = re.compile(f"{BLOCK_EDGE}[ {BLOCK_EDGE}]*")
 
 def convert_html_to_text(html: str) -> str:
     """Return the visible text, with a line for each block and each `<br>`."""
+    # Beautiful Soup warns about input that has no tag and resembles a URL.
+    document = BeautifulSoup(f"<body>{html}", "html.parser")
     fragments = []
     # A stack, because unclosed tags can nest deeper than Python's recursion limit.
-    stack: list[PageElement | str] = [BeautifulSoup(html, "html.parser")]
+    stack: list[PageElement | str] = [document]
     while stack:
         node = stack.pop()
         if isinstance(node, Tag):

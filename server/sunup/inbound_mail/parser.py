@@ -1,12 +1,17 @@
 from dataclasses import dataclass
 from email import message_from_bytes
 
+from bs4 import ParserRejectedMarkup
+
 from sunup.core.text import truncate_text
 from sunup.inbound_mail.body import read_body
 from sunup.inbound_mail.decoding import read_header
 from sunup.tasks.schemas import MAX_NOTES_LENGTH, MAX_TITLE_LENGTH
 
 MAX_BODY_LENGTH = 2000
+
+# The email package raises built-in errors for invalid parameters and excessive nesting.
+MALFORMED_MAIL_ERRORS = (ParserRejectedMarkup, RecursionError, TypeError, ValueError)
 
 
 @dataclass(frozen=True)

@@ -40,7 +40,11 @@ def test_text_is_decoded_by_its_charset_label(label, codec, text):
 
 @pytest.mark.parametrize(
     ("encoding", "body"),
-    [("base64", "VMO8cg=="), ("quoted-printable", "T=C3=\r\n=BCr")],
+    [
+        ("base64", "VMO8cg=="),
+        ("BASE64 ", "VMO8cg=="),
+        ("quoted-printable", "T=C3=\r\n=BCr"),
+    ],
 )
 def test_transfer_encoding_is_decoded(encoding, body):
     message = build_part("text/plain", body, f"Content-Transfer-Encoding: {encoding}")
@@ -50,6 +54,10 @@ def test_transfer_encoding_is_decoded(encoding, body):
 
 def test_notes_are_the_first_2000_characters():
     assert parse_mail(build_text_part("é" * 2001)).notes == "é" * 2000
+
+
+def test_colour_codes_in_command_output_are_removed():
+    assert parse_mail(build_text_part("\x1b[1;31mFailed\x1b[0m")).notes == "Failed"
 
 
 def test_nul_is_removed():
@@ -109,6 +117,10 @@ def test_text_around_an_inline_image_is_joined():
     )
 
     assert parse_mail(message).notes == "Before\n\nAfter"
+
+
+def test_multipart_without_its_boundary_is_read_as_text():
+    assert parse_mail(build_part("multipart/mixed; boundary=x", "Text")).notes == "Text"
 
 
 def test_signed_mail_gives_its_text_without_the_signature():
