@@ -126,7 +126,7 @@ def build_transport_environment(
         "VAPID_PRIVATE_KEY": encode_private_key(generate_private_key()),
         "VAPID_SUBJECT": "mailto:ops@sunup.example",
         "WEB_PUSH_ALLOWED_HOSTS": f'["{web_push.host}"]',
-        # httpx reads these two.
+        # httpx2 reads these two.
         "SSL_CERT_FILE": str(certificate_path),
         "no_proxy": LOOPBACK_HOST,
     }

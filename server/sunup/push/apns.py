@@ -5,7 +5,7 @@ from base64 import b64decode, b64encode
 from datetime import datetime, timedelta
 from http import HTTPStatus
 
-import httpx
+import httpx2
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
@@ -33,10 +33,10 @@ class ApnsTransport:
 
     def build_request(
         self, registration: ApnsRegistration, payload: PushPayload, expires_at: datetime
-    ) -> httpx.Request:
+    ) -> httpx2.Request:
         settings = self._settings
         url = settings.apns_sandbox_url if registration.sandbox else settings.apns_url
-        return httpx.Request(
+        return httpx2.Request(
             "POST",
             f"{url}/3/device/{registration.token}",
             headers={
@@ -58,7 +58,7 @@ class ApnsTransport:
         return self._provider_token
 
 
-def is_apns_token_gone(response: httpx.Response) -> bool:
+def is_apns_token_gone(response: httpx2.Response) -> bool:
     return response.status_code == HTTPStatus.GONE or "BadDeviceToken" in response.text
 
 

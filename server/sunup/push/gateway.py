@@ -25,6 +25,8 @@ class SendResult(Enum):
     ACCEPTED = auto()
     FAILED = auto()
     TOKEN_GONE = auto()
+    # The gateway was too busy to make an attempt.
+    NOT_ATTEMPTED = auto()
 
 
 class PushGateway(ABC):

@@ -3,9 +3,10 @@ import logging
 from collections import defaultdict
 from collections.abc import Sequence
 from threading import Lock, Thread
+from urllib.parse import urlsplit
 from uuid import UUID
 
-import httpx
+import httpx2
 from typing_extensions import override
 
 from sunup.core.database import Database
@@ -17,12 +18,13 @@ from sunup.push.web_push import WebPushTransport, is_subscription_gone
 
 logger = logging.getLogger(__name__)
 
-# httpx opens at most this many streams on an HTTP/2 connection.
-MAX_CONCURRENT_REQUESTS_PER_HOST = 100
-# httpx replaces a connection that is silent for this long during a request.
+# httpx2 opens at most this many streams on an HTTP/2 connection.
+MAX_CONCURRENT_REQUESTS_PER_SERVICE = 100
+# httpx2 replaces a connection that is silent for this long during a request.
 NETWORK_TIMEOUT_SEC = 5
-# Bounds a whole `send` call. It must be shorter than a delivery's lease.
-SEND_TIMEOUT_SEC = 15
+# The sum of these two bounds `send`, and must be shorter than a delivery's lease.
+QUEUE_TIMEOUT_SEC = 10
+REQUEST_TIMEOUT_SEC = 10
 # APNs treats frequent reconnection as an attack. NAT gateways drop a connection that
 # is idle for over four minutes.
 IDLE_CONNECTION_TIMEOUT_SEC = 200
@@ -40,14 +42,14 @@ class HttpPushGateway(PushGateway):
         super().__init__(database)
         self._apns = apns
         self._web_push = web_push
-        self._client = httpx.AsyncClient(
+        self._client = httpx2.AsyncClient(
             http2=True,
             follow_redirects=False,
             timeout=NETWORK_TIMEOUT_SEC,
-            limits=httpx.Limits(keepalive_expiry=IDLE_CONNECTION_TIMEOUT_SEC),
+            limits=httpx2.Limits(keepalive_expiry=IDLE_CONNECTION_TIMEOUT_SEC),
         )
-        self._semaphores_by_host: dict[bytes, asyncio.Semaphore] = defaultdict(
-            lambda: asyncio.Semaphore(MAX_CONCURRENT_REQUESTS_PER_HOST)
+        self._semaphores_by_service: dict[str, asyncio.Semaphore] = defaultdict(
+            lambda: asyncio.Semaphore(MAX_CONCURRENT_REQUESTS_PER_SERVICE)
         )
         self._event_loop: asyncio.AbstractEventLoop | None = None
         self._event_loop_lock = Lock()
@@ -75,21 +77,32 @@ class HttpPushGateway(PushGateway):
             return self._event_loop
 
     async def _send_pushes(self, pushes: Sequence[Push]) -> list[SendResult]:
-        return await asyncio.gather(*map(self._send_push, pushes))
+        return await asyncio.gather(*map(self._queue_push, pushes))
+
+    async def _queue_push(self, push: Push) -> SendResult:
+        """Time in the queue never cuts a request short, which could duplicate it."""
+        semaphore = self._semaphores_by_service[get_service_name(push.registration)]
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SEC):
+                await semaphore.acquire()
+        except TimeoutError:
+            return SendResult.NOT_ATTEMPTED
+        try:
+            return await self._send_push(push)
+        finally:
+            semaphore.release()
 
     async def _send_push(self, push: Push) -> SendResult:
         try:
-            async with asyncio.timeout(SEND_TIMEOUT_SEC):
-                request = self._build_request(push)
-                async with self._semaphores_by_host[request.url.netloc]:
-                    response = await self._client.send(request)
+            async with asyncio.timeout(REQUEST_TIMEOUT_SEC):
+                response = await self._client.send(self._build_request(push))
         except Exception:
             # One device's failure must not discard the results of the others.
             logger.exception("push failed", extra={"device_id": push.device_id})
             return SendResult.FAILED
         return classify_response(push, response)
 
-    def _build_request(self, push: Push) -> httpx.Request:
+    def _build_request(self, push: Push) -> httpx2.Request:
         if isinstance(push.registration, ApnsRegistration):
             return self._require_apns().build_request(
                 push.registration, push.payload, push.expires_at
@@ -109,7 +122,13 @@ class HttpPushGateway(PushGateway):
         return self._web_push
 
 
-def classify_response(push: Push, response: httpx.Response) -> SendResult:
+def get_service_name(registration: PushRegistration) -> str:
+    if isinstance(registration, ApnsRegistration):
+        return registration.transport
+    return urlsplit(registration.endpoint).netloc
+
+
+def classify_response(push: Push, response: httpx2.Response) -> SendResult:
     if response.is_success:
         return SendResult.ACCEPTED
     is_apns = isinstance(push.registration, ApnsRegistration)

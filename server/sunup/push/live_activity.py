@@ -32,9 +32,8 @@ def build_activity_payload(
 
 
 def get_block_number(focus_session: FocusSessionRow) -> int:
-    """Return the number in its cycle of the current block, or else of the last one."""
+    """Return the block's number in its cycle. A break has that of the last block."""
     block_count = focus_session.completed_focus_count
-    is_finished = focus_session.state is FocusState.FINISHED
-    if focus_session.phase is FocusPhase.FOCUS and not is_finished:
+    if focus_session.phase is FocusPhase.FOCUS:
         block_count += 1
     return max(block_count - 1, 0) % BLOCKS_PER_CYCLE + 1

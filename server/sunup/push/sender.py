@@ -101,12 +101,15 @@ def send_pushes(
 ) -> dict[Delivery, Release]:
     gateway = services.push.gateway
     results = gateway.send(list(pushes.values()))
+    now = services.clock.now()
     releases = dict.fromkeys(pushes, CLOSED)
     for (delivery, push), result in zip(pushes.items(), results, strict=True):
         if result is SendResult.TOKEN_GONE:
             gateway.revoke(push.registration.token)
         elif result is SendResult.FAILED:
-            releases[delivery] = plan_retry(delivery, services.clock.now())
+            releases[delivery] = plan_retry(delivery, now)
+        elif result is SendResult.NOT_ATTEMPTED:
+            releases[delivery] = Release(now, counts_as_attempt=False)
     return releases
 
 

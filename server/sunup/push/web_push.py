@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from fnmatch import fnmatchcase
 from http import HTTPStatus
 
-import httpx
+import httpx2
 from cryptography.hazmat.primitives.asymmetric.ec import (
     SECP256R1,
     EllipticCurvePrivateKey,
@@ -47,7 +47,7 @@ class WebPushTransport:
         registration: WebPushRegistration,
         payload: PushPayload,
         expires_at: datetime,
-    ) -> httpx.Request:
+    ) -> httpx2.Request:
         # The allowlist may have changed since the registration.
         url = self._parse_endpoint(registration.endpoint)
         token = self._get_vapid_token(origin=f"https://{url.netloc.decode()}")
@@ -62,14 +62,14 @@ class WebPushTransport:
         if isinstance(payload, SyncPayload):
             # A stored message is replaced only by one with the same topic.
             headers |= {"urgency": "normal", "topic": "sync"}
-        return httpx.Request(
+        return httpx2.Request(
             "POST", url, headers=headers, content=encrypt_payload(payload, registration)
         )
 
-    def _parse_endpoint(self, endpoint: str) -> httpx.URL:
+    def _parse_endpoint(self, endpoint: str) -> httpx2.URL:
         try:
-            url = httpx.URL(endpoint)
-        except httpx.InvalidURL as error:
+            url = httpx2.URL(endpoint)
+        except httpx2.InvalidURL as error:
             raise InvalidRequestError("push.endpoint is not a URL") from error
         # `netloc` includes any port but 443, so such a port needs its own entry.
         is_allowed_host = any(
@@ -97,7 +97,7 @@ class WebPushTransport:
         return self._tokens_by_origin[origin]
 
 
-def is_subscription_gone(response: httpx.Response) -> bool:
+def is_subscription_gone(response: httpx2.Response) -> bool:
     return response.status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
 
 

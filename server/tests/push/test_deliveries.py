@@ -102,6 +102,17 @@ def test_push_is_dropped_after_three_failures(services, gateway, task_id):
     assert len(gateway.pushes) == 3
 
 
+def test_push_that_a_busy_gateway_did_not_attempt_is_not_dropped(
+    services, gateway, task_id
+):
+    gateway.result = SendResult.NOT_ATTEMPTED
+
+    for minutes in range(6):
+        run_scan(services, REMINDER_TIME, minutes=minutes)
+
+    assert len(gateway.pushes) == 6
+
+
 def test_android_backup_delay_does_not_count_as_an_attempt(services, gateway, android):
     key = build_reminder_key(create_reminder(android.account))
     android.send_report(scheduledKeys=[key])

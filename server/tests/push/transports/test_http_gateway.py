@@ -86,7 +86,7 @@ def test_redirect_is_not_followed(gateway, endpoint, web_push):
 def test_response_later_than_the_timeout_is_a_failure(
     gateway, endpoint, apns_push, monkeypatch
 ):
-    monkeypatch.setattr(http_gateway, "SEND_TIMEOUT_SEC", 0.05)
+    monkeypatch.setattr(http_gateway, "REQUEST_TIMEOUT_SEC", 0.05)
     endpoint.latency_sec = 60
 
     assert gateway.send([apns_push]) == [SendResult.FAILED]
@@ -104,6 +104,18 @@ def test_unresponsive_connection_is_replaced(
     results = gateway.send([apns_push])
 
     assert (results, endpoint.connection_count) == ([SendResult.ACCEPTED], 2)
+
+
+def test_push_that_waits_too_long_in_the_queue_is_not_attempted(
+    gateway, endpoint, apns_push, monkeypatch
+):
+    monkeypatch.setattr(http_gateway, "MAX_CONCURRENT_REQUESTS_PER_SERVICE", 1)
+    monkeypatch.setattr(http_gateway, "QUEUE_TIMEOUT_SEC", 0.01)
+    endpoint.latency_sec = 0.1
+
+    results = gateway.send([apns_push] * 2)
+
+    assert results == [SendResult.ACCEPTED, SendResult.NOT_ATTEMPTED]
 
 
 def test_one_failure_does_not_affect_the_rest_of_a_batch(gateway, apns_push, web_push):
