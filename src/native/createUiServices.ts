@@ -15,7 +15,6 @@ const NATIVE_HAPTICS = {
 } as const;
 
 function subscribeToLinks(listener: (url: string) => void): () => void {
-  Linking.getInitialURL().then(url => url && listener(url));
   const subscription = Linking.addEventListener('url', ({ url }) =>
     listener(url),
   );

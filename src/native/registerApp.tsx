@@ -2,13 +2,15 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { AppRegistry } from 'react-native';
-import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { startAppRuntime } from '../runtime/startAppRuntime';
 import type { PlatformServices } from '../services/PlatformServices';
+import { PhoneRoot } from './PhoneRoot';
 
 /** The runtime starts outside React, because a background launch mounts no component. */
 export function registerApp(services: PlatformServices): void {
   const runtime = startAppRuntime(services);
-  AppRegistry.registerComponent(appName, () => () => <App runtime={runtime} />);
+  AppRegistry.registerComponent(appName, () => () => (
+    <PhoneRoot runtime={runtime} />
+  ));
 }

@@ -36,7 +36,10 @@ export class LinkQueue {
       listener(pendingPath);
     }
     return () => {
-      this.listener = null;
+      // Android can destroy an activity after its replacement has subscribed.
+      if (this.listener === listener) {
+        this.listener = null;
+      }
     };
   }
 }

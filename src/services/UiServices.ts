@@ -33,7 +33,7 @@ export type UiServices = {
   copyText: (text: string) => Promise<void>;
   /** Applies the user's choice to the controls that the platform draws; null follows the device. */
   setColorScheme: (scheme: 'light' | 'dark' | null) => void;
-  /** Reports each URL that opens the app. The address bar is handled by the navigator instead. */
+  /** Reports each URL that arrives while the app is open. The address bar is handled by the navigator instead. */
   subscribeToLinks: (listener: (url: string) => void) => () => void;
   /** Forgets the current screen's URL, so that the next sign-in starts at the Inbox. */
   resetLocation: () => void;
