@@ -81,6 +81,8 @@ export function Row({
       {children}
     </Touchable>
   ) : (
-    <View style={styles.row}>{children}</View>
+    <View accessible={!trailing} style={styles.row}>
+      {children}
+    </View>
   );
 }

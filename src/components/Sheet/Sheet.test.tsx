@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { advanceTimers, renderComponent } from '../../../test/renderApp';
+import {
+  actAndFlush,
+  advanceTimers,
+  renderApp,
+  renderComponent,
+} from '../../../test/renderApp';
 import { Button } from '../Button/Button';
 import { Sheet } from './Sheet';
 
@@ -47,4 +52,15 @@ it('mounts a sheet once its sibling has closed', async () => {
   await advanceTimers();
 
   expect(listMountedTitles()).toEqual(['Second']);
+});
+
+it('closes when a link opens another screen', async () => {
+  const { services } = await renderApp({ path: 'projects' });
+  await fireEvent.press(screen.getByRole('button', { name: 'New project' }));
+  const createButton = screen.getByRole('button', { name: 'Create' });
+
+  await actAndFlush(() => services.openUrl('sunup://search'));
+  await advanceTimers();
+
+  expect(createButton).not.toBeOnTheScreen();
 });

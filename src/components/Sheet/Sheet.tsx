@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useModalQueue } from './ModalQueue';
 import { SheetModal } from './SheetModal';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 export type SheetProps = {
   isVisible: boolean;
   title: string;
-  /** Called by the close button, the backdrop, a downward drag, Android back and Escape. */
+  /** Called by the close button, the backdrop, a downward drag, Android back, Escape and a change of screen. */
   onClose: () => void;
   /** Mounted only while the sheet is on screen, so its state resets at each opening. */
   children: ReactNode;
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Stays visible below the scrolling content and above the keyboard, unless the window is too short for the text size. */
   footer?: ReactNode;
   /** Pass false when `children` is a list that scrolls itself. */
   isScrollable?: boolean;
@@ -18,5 +19,6 @@ export type SheetProps = {
 /** A bottom sheet on a phone and a centred dialog on a wide screen. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isFirst, dequeue } = useModalQueue(props.isVisible);
+  useCloseOnBlur(props.isVisible, props.onClose);
   return isFirst && <SheetModal {...props} onHidden={dequeue} />;
 }

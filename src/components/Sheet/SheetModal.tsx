@@ -1,5 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -14,6 +21,9 @@ import type { SheetProps } from './Sheet';
 import { useStyles } from './Sheet.styles';
 import { SheetHeader } from './SheetHeader';
 import { useSheetMotion } from './useSheetMotion';
+
+/** At font scale 1. In a shorter window a fixed footer could leave no room for the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 type Props = SheetProps & { onHidden: () => void };
 
@@ -33,6 +43,9 @@ export function SheetModal(props: Props): ReactNode {
     setVisibleProps(props);
   }
   const { title, children, footer, isScrollable = true } = visibleProps;
+  const { height, fontScale } = useWindowDimensions();
+  const scrollsFooter =
+    isScrollable && height < MIN_HEIGHT_FOR_FIXED_FOOTER * fontScale;
 
   useEffect(() => {
     if (isVisible) {
@@ -98,11 +111,14 @@ export function SheetModal(props: Props): ReactNode {
                   contentContainerStyle={styles.content}
                 >
                   {children}
+                  {scrollsFooter && footer}
                 </ScrollView>
               ) : (
                 <View style={[styles.body, styles.content]}>{children}</View>
               )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+              {footer && !scrollsFooter ? (
+                <View style={styles.footer}>{footer}</View>
+              ) : null}
             </ModalQueue>
           </Animated.View>
         </KeyboardAvoidingView>

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, type TextProps } from 'react-native';
 import {
   typography,
   useTheme,
   type ColorName,
   type TextVariant,
 } from '../../theme';
-
-const MAX_FONT_SCALE = 2;
-/** Titles stop growing at this size, so that a long word still fits a 320 pt screen. */
-const MAX_SCALED_FONT_SIZE = 42;
+import { getMaxFontScale } from './getMaxFontScale';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -25,15 +22,20 @@ export function Text({
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const font = typography[variant];
+  const { lineHeight, ...font } = typography[variant];
+  // iOS shrinks the text to 4 pt when pixel rounding makes its frame shorter than a fixed line height.
+  const omitsLineHeight =
+    Platform.OS === 'ios' && textProps.adjustsFontSizeToFit;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(
-        MAX_FONT_SCALE,
-        MAX_SCALED_FONT_SIZE / font.fontSize,
-      )}
-      style={[font, { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        font,
+        !omitsLineHeight && { lineHeight },
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -1,10 +1,15 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { typography, useTheme, type TextVariant } from '../../theme';
+import { getMaxFontScale } from '../Text/getMaxFontScale';
 import { useStyles } from './TextInput.styles';
+
+/** The suffix of a hexadecimal colour. Android draws the highlight as given; iOS makes it translucent. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 export type TextInputProps = NativeTextInputProps & {
@@ -26,10 +31,11 @@ export function TextInput({
   return (
     <NativeTextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
-      selectionColor={colors.accent}
+      selectionColor={colors.accent + SELECTION_ALPHA}
+      selectionHandleColor={colors.primary}
       style={[
         styles.input,
         font,

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { ToastContent } from './showToast';
 import { useStyles } from './Toast.styles';
 import { ToastView } from './ToastView';
+
+/** The capture bar or a screen's footer, which rests on the keyboard. */
+const KEYBOARD_BAR_HEIGHT = sizes.control + spacing.xl;
 
 type Props = {
   /** The height of the floating controls that the toast must clear. */
@@ -15,7 +18,10 @@ type Props = {
 export function ToastHost({ bottomOffset }: Props): ReactNode {
   const styles = useStyles();
   const keyboardHeight = useKeyboardState(state => state.height);
-  const marginBottom = Math.max(bottomOffset, keyboardHeight + spacing.sm);
+  const marginBottom = Math.max(
+    bottomOffset,
+    keyboardHeight > 0 ? keyboardHeight + KEYBOARD_BAR_HEIGHT : 0,
+  );
 
   // The live region stays mounted: browsers announce only changes inside an existing one.
   const renderToast = ({

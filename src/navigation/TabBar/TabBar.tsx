@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { selectInboxCount } from '../../redux/selectors';
@@ -9,6 +9,12 @@ import { TABS } from '../tabs';
 import { BottomFade } from './BottomFade';
 import { useStyles } from './TabBar.styles';
 import { TabButton } from './TabButton';
+
+/** iOS has no trait for `tablist`, and `role` has no value for its tab bar trait. */
+const BAR_ROLE =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar' } as const)
+    : ({ role: 'tablist' } as const);
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View style={[styles.positioner, { paddingBottom: insets.bottom }]}>
       <BottomFade />
-      <View role="tablist" style={styles.bar}>
+      <View {...BAR_ROLE} collapsable={false} style={styles.bar}>
         {TABS.map(({ name, labelKey, icon }) => (
           <TabButton
             key={name}
