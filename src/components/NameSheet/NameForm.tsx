@@ -4,6 +4,7 @@ import type { ValidationResult } from '../../domain/validation';
 import { getErrorMessageKey } from '../../services/api/getErrorMessageKey';
 import { Button } from '../Button/Button';
 import { Paragraph } from '../Paragraph/Paragraph';
+import { useSheetAutoFocus } from '../Sheet/useSheetAutoFocus';
 import { TextField } from '../TextField/TextField';
 
 export type NameFormProps = {
@@ -25,6 +26,7 @@ export function NameForm({
   onClose,
 }: NameFormProps): ReactNode {
   const { t } = useTranslation();
+  const autoFocusProps = useSheetAutoFocus();
   const [name, setName] = useState(initialName);
   const [error, setError] = useState<string | null>(null);
 
@@ -48,7 +50,7 @@ export function NameForm({
         onChange={() => setError(null)}
         onSubmitEditing={submitName}
         submitBehavior="submit"
-        autoFocus
+        {...autoFocusProps}
         enterKeyHint="done"
       />
       <Button label={submitLabel} onPress={submitName} />

@@ -29,6 +29,8 @@ export function ToastView({
       </Text>
       {action && (
         <Touchable
+          // The toast's swipe would take over a press that moves by more than 2 pt.
+          cancelable={false}
           onPress={() => {
             hideToast();
             action.onPress();

@@ -23,6 +23,14 @@ export function IosCalendarPicker({
 
   return (
     <View style={styles.card}>
+      {/* Above the calendar, whose end is out of view on a short phone. */}
+      <Button
+        label={formatLongDate(selectedDate)}
+        variant="tonal"
+        size="small"
+        onPress={() => onSelect(selectedDate)}
+        style={styles.button}
+      />
       <DateTimePicker
         mode="date"
         display="inline"
@@ -31,13 +39,6 @@ export function IosCalendarPicker({
         minimumDate={toLocalDate(minimumDate)}
         onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date))}
         style={styles.picker}
-      />
-      <Button
-        label={formatLongDate(selectedDate)}
-        variant="tonal"
-        size="small"
-        onPress={() => onSelect(selectedDate)}
-        style={styles.button}
       />
     </View>
   );
