@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { useOnlineQuery } from '../../hooks/useOnlineQuery';
@@ -48,12 +48,14 @@ export function InviteContent({ token }: { token: string }): ReactNode {
   }
   if (!invite) {
     return (
-      <ActivityIndicator
+      <View
+        accessible
+        role="progressbar"
         aria-label={t('common.loading')}
-        size="large"
-        color={colors.primary}
         style={styles.spinner}
-      />
+      >
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      </View>
     );
   }
   switch (invite.state) {

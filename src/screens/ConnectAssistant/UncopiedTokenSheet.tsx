@@ -26,7 +26,6 @@ export function UncopiedTokenSheet({
       title={t('accounts.connect.leaveTitle')}
       message={t('accounts.connect.leaveMessage')}
       confirmLabel={t('accounts.connect.leaveConfirm')}
-      isDestructive={false}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Paragraph } from '../../components/Paragraph/Paragraph';
+import { useSheetAutoFocus } from '../../components/Sheet/useSheetAutoFocus';
 import { TextField } from '../../components/TextField/TextField';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { updateUser } from '../../redux/thunks';
@@ -12,6 +13,7 @@ type Props = { initialName: string; onSaved: () => void };
 export function DisplayNameForm({ initialName, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const autoFocusProps = useSheetAutoFocus();
   const [displayName, setDisplayName] = useState(initialName);
   const [error, setError] = useState<string | null>(null);
 
@@ -36,7 +38,7 @@ export function DisplayNameForm({ initialName, onSaved }: Props): ReactNode {
         onSubmitEditing={saveName}
         autoComplete="name"
         autoCapitalize="words"
-        autoFocus
+        {...autoFocusProps}
         enterKeyHint="done"
       />
       <Button label={t('common.save')} onPress={saveName} />
