@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  LinearTransition,
   useAnimatedReaction,
   useSharedValue,
 } from 'react-native-reanimated';
-import { durationsMs } from '../../theme';
+import { ROW_TRANSITION } from '../TaskCard/rowTransition';
 import { useStyles } from './ReorderableList.styles';
 import { useReorderContext } from './ReorderContext';
 import { useCellGesture } from './useCellGesture';
 import { useCellMotion } from './useCellMotion';
-
-const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
 
 type Props = {
   index: number;

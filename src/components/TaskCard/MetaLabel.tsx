@@ -18,6 +18,8 @@ export function MetaLabel({ text, icon, spokenText }: Props): ReactNode {
 
   return (
     <View
+      // A flattened view would lose its label.
+      collapsable={!spokenText}
       role={spokenText ? 'img' : undefined}
       aria-label={spokenText}
       style={styles.metaLabel}

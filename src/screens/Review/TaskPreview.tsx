@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { getMaxFontScale } from '../../components/Text/getMaxFontScale';
 import { Text } from '../../components/Text/Text';
 import { typography, type TextVariant } from '../../theme';
 import { TEXT_GAP, useStyles } from './ReviewCard.styles';
@@ -31,7 +32,9 @@ export function TaskPreview({ title, notes }: Props): ReactNode {
 
   const countLines = (variant: TextVariant, availableHeight: number) =>
     Math.floor(
-      availableHeight / (typography[variant].lineHeight * window.fontScale),
+      availableHeight /
+        (typography[variant].lineHeight *
+          Math.min(window.fontScale, getMaxFontScale(variant))),
     );
   const notesLineCount = countLines('body', height - titleHeight - TEXT_GAP);
 
