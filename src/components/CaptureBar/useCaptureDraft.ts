@@ -25,6 +25,7 @@ export function useCaptureDraft(draftKey: string): CaptureDraft {
   const [dismissedPhrase, setDismissedPhrase] = useDraft(
     `${draftKey}:dismissedPhrase`,
   );
+  // Null at the end of the text, so that typing there renders once for each keystroke.
   const [caretIndex, setCaretIndex] = useState<number | null>(null);
   const suggestions = suggestNames(
     text,
@@ -53,7 +54,7 @@ export function useCaptureDraft(draftKey: string): CaptureDraft {
     suggestions,
     setText,
     setDismissedPhrase,
-    setCaretIndex,
+    setCaretIndex: index => setCaretIndex(index < text.length ? index : null),
     acceptSuggestion,
   };
 }
