@@ -58,12 +58,14 @@ function BrowserInput({ value, tokens, ...inputProps }: Props): ReactNode {
   const styles = useStyles();
   const spans = useTokenSpans(value, tokens, styles.roundedToken);
   const hasTokens = tokens.length > 0;
+  // An empty last line has no height without a character in it.
+  const isLastLineEmpty = value === '' || value.endsWith('\n');
 
   return (
     <ScrollView style={[styles.viewport, styles.anchoredToEnd]}>
       <Text aria-hidden style={[styles.text, !hasTokens && styles.hidden]}>
         {spans}
-        {/* Gives an empty last line its height. */ '\u200B'}
+        {isLastLineEmpty ? ' ' : null}
       </Text>
       <TextInput
         multiline

@@ -8,6 +8,7 @@ import type { CaptureTarget } from '../../hooks/useCapture';
 import { durationsMs } from '../../theme';
 import { IconButton } from '../IconButton/IconButton';
 import { useModalQueue } from '../Sheet/ModalQueue';
+import { useCloseOnBlur } from '../Sheet/useCloseOnBlur';
 import { VoiceSheet } from './VoiceSheet';
 import { useStyles } from './VoiceSheet.styles';
 
@@ -33,6 +34,7 @@ export function VoiceButton({ target, onSaved, onEdit }: Props): ReactNode {
     setIsOpen(true);
   };
   const closeSheet = () => setIsOpen(false);
+  useCloseOnBlur(isOpen, closeSheet);
   const handleHidden = () => {
     dequeue();
     if (transcriptToEdit.current !== null) {
