@@ -37,7 +37,7 @@ export function MorningSummarySheet({ user, ...sheetProps }: Props): ReactNode {
           title={t('reminders.settings.summarySwitch')}
           trailing={
             <Switch
-              aria-label={t('reminders.settings.summarySwitch')}
+              accessibilityLabel={t('reminders.settings.summarySwitch')}
               value={user.summaryEnabled}
               onValueChange={summaryEnabled => {
                 dispatch(updateUser({ summaryEnabled }));
