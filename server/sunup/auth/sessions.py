@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from sunup.auth.models import SessionRow
 from sunup.auth.schemas import SessionResponse
+from sunup.core.database import get_connection
 from sunup.core.errors import UnauthorizedError
 from sunup.core.keys import derive_key
 from sunup.services import Services
@@ -74,7 +75,8 @@ def authenticate_token(services: Services, token: str) -> Principal:
     session_id = decode_session_id(services, token)
     now = services.clock.now()
     with services.database.open_read_session() as session:
-        row = session.execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+        parameters = {"session_id": session_id}
+        row = get_connection(session).execute(SELECT_SESSION, parameters).one_or_none()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError("session has been revoked or has expired")
 

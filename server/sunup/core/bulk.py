@@ -10,6 +10,7 @@ from sqlalchemy import JSON, Text, bindparam, cast, func, literal_column, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
+from sunup.core.database import get_connection
 from sunup.core.models import Base, get_table
 
 
@@ -42,4 +43,4 @@ def build_bulk_upsert(model: type[Base], timestamp_column: str | None = None) ->
 def write_rows(session: Session, statement: Insert, rows: Sequence[object]) -> None:
     """`rows` are dicts or dataclasses with a value for every column."""
     if rows:
-        session.execute(statement, {"rows": to_json(rows).decode()})
+        get_connection(session).execute(statement, {"rows": to_json(rows).decode()})

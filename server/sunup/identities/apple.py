@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-import httpx
+import httpx2
 import jwt
 from pydantic import BaseModel
 
@@ -59,9 +59,9 @@ class AppleProvider:
 
     def _post_form(
         self, endpoint: str, client_id: str, fields: dict[str, str]
-    ) -> httpx.Response:
+    ) -> httpx2.Response:
         client_secret = self._create_client_secret(client_id)
-        return httpx.post(
+        return httpx2.post(
             f"{self._api_url}/{endpoint}",
             data={"client_id": client_id, "client_secret": client_secret, **fields},
             timeout=PROVIDER_TIMEOUT_SEC,

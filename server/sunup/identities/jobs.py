@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-import httpx
+import httpx2
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
@@ -68,6 +68,6 @@ def revoke_apple_token(services: Services, encrypted_grant: str) -> None:
 
 IDENTITY_JOBS = (
     # Eight retries end within the five minutes for which a code is valid.
-    JobDefinition(exchange_apple_code, retry_on=(httpx.HTTPError,), max_retries=8),
-    JobDefinition(revoke_apple_token, retry_on=(httpx.HTTPError,), max_retries=50),
+    JobDefinition(exchange_apple_code, retry_on=(httpx2.HTTPError,), max_retries=8),
+    JobDefinition(revoke_apple_token, retry_on=(httpx2.HTTPError,), max_retries=50),
 )

@@ -38,6 +38,8 @@ def create_celery_app(services: Services) -> Celery:
         # The schedule is fixed in code, so beat needs no state file.
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
+        # Redis delivers the job of a killed worker again after its visibility timeout.
+        task_acks_late=True,
         # Jobs wait on I/O, and threads can share the connection pools of `services`.
         worker_pool="threads",
         worker_concurrency=WORKER_THREAD_COUNT,

@@ -63,11 +63,9 @@ def join_project(
         MembershipRow(project_id=project_id, user_id=user_id, joined_at=joined_at)
     )
     member_ids = list_member_ids(session, project_id)
-    task_ids = session.scalars(
-        select(TaskRow.id).where(TaskRow.project_id == project_id)
-    ).all()
+    task_ids = select(TaskRow.id).where(TaskRow.project_id == project_id)
     transaction.record_changes(EntityType.PROJECT, [project_id], member_ids)
-    transaction.record_changes(EntityType.TASK, task_ids, [user_id])
+    transaction.record_selected_changes(EntityType.TASK, task_ids, [user_id])
 
 
 def delete_project(transaction: WriteTransaction, project: ProjectRow) -> None:

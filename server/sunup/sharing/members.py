@@ -44,9 +44,7 @@ def remove_member(
         delete(MembershipRow).filter_by(project_id=project_id, user_id=member_id)
     )
     transaction.record_changes(EntityType.PROJECT, [project_id], member_ids)
-    transaction.record_changes(
-        EntityType.TASK, session.scalars(task_ids).all(), [member_id]
-    )
+    transaction.record_selected_changes(EntityType.TASK, task_ids, [member_id])
 
 
 def release_tasks(

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ARRAY,
-    Integer,
+    Select,
     Text,
     Uuid,
     any_,
@@ -17,6 +17,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
+from sunup.core.database import get_connection
 from sunup.core.models import get_table
 from sunup.sync.models import EntityType, SyncChangeRow, SyncCounterRow
 
@@ -24,9 +25,13 @@ COUNTERS = get_table(SyncCounterRow)
 CHANGES = get_table(SyncChangeRow)
 
 
-def build_append_statement() -> Insert:
+def build_append_statement(entity_ids: Select[UUID]) -> Insert:
     """Advance each user's counter, and give each entity one of the new versions."""
-    entity_count = bindparam("entity_count", type_=Integer())
+    entities = select(
+        entity_ids.subquery().c[0].label("id"),
+        func.row_number().over().label("ordinal"),
+    ).cte()
+    entity_count = select(func.count()).select_from(entities).scalar_subquery()
     # A user whom this transaction deleted has no counter, and so gets no changes.
     counters = (
         update(COUNTERS)
@@ -34,11 +39,6 @@ def build_append_statement() -> Insert:
         .values(version=COUNTERS.c.version + entity_count)
         .returning(COUNTERS.c.user_id, COUNTERS.c.version)
         .cte()
-    )
-    entities = (
-        func.unnest(bindparam("entity_ids", type_=ARRAY(Uuid)))
-        .table_valued("id", with_ordinality="ordinal")
-        .render_derived()
     )
     rows = select(
         counters.c.user_id,
@@ -54,7 +54,9 @@ def build_append_statement() -> Insert:
     )
 
 
-APPEND_CHANGES = build_append_statement()
+APPEND_LISTED_CHANGES = build_append_statement(
+    select(func.unnest(bindparam("entity_ids", type_=ARRAY(Uuid))))
+)
 
 
 def create_change_log(session: Session, user_id: UUID) -> None:
@@ -72,40 +74,53 @@ def replace_epochs(session: Session) -> None:
     session.execute(update(COUNTERS).values(epoch=func.gen_random_uuid()))
 
 
-class ChangeBuffer:
-    """Groups changes by entity type and readers, and writes each group at once."""
+class ChangeRecorder:
+    """Writes one transaction's changes, grouped by entity type and readers."""
 
-    def __init__(self, locked_user_ids: set[UUID]) -> None:
+    def __init__(self, session: Session, locked_user_ids: set[UUID]) -> None:
+        self.changed_user_ids: set[UUID] = set()
+        self._session = session
         self._locked_user_ids = locked_user_ids
-        self._entity_ids: dict[tuple[EntityType, frozenset[UUID]], list[UUID]] = (
+        self._buffered_ids: dict[tuple[EntityType, frozenset[UUID]], list[UUID]] = (
             defaultdict(list)
         )
 
-    @property
-    def user_ids(self) -> set[UUID]:
-        return {user_id for _, reader_ids in self._entity_ids for user_id in reader_ids}
-
-    def add_changes(
+    def buffer_changes(
         self,
         entity_type: EntityType,
         entity_ids: Iterable[UUID],
         user_ids: Iterable[UUID],
     ) -> None:
-        reader_ids = frozenset(user_ids)
-        if unlocked_ids := reader_ids - self._locked_user_ids:
-            raise RuntimeError(
-                f"sync counter of user {min(unlocked_ids)} is not locked"
-            )
+        group_key = entity_type, frozenset(user_ids)
         for entity_id in entity_ids:
-            self._entity_ids[entity_type, reader_ids].append(entity_id)
+            self._buffered_ids[group_key].append(entity_id)
 
-    def write_changes(self, session: Session) -> None:
-        for (entity_type, reader_ids), entity_ids in self._entity_ids.items():
+    def write_buffered_changes(self) -> None:
+        for (entity_type, user_ids), entity_ids in self._buffered_ids.items():
             unique_ids = list(dict.fromkeys(entity_ids))
-            parameters = {
-                "type": entity_type.value,
-                "user_ids": list(reader_ids),
-                "entity_ids": unique_ids,
-                "entity_count": len(unique_ids),
-            }
-            session.execute(APPEND_CHANGES, parameters)
+            self._append_changes(
+                APPEND_LISTED_CHANGES, entity_type, user_ids, entity_ids=unique_ids
+            )
+
+    def write_selected_changes(
+        self,
+        entity_type: EntityType,
+        entity_ids: Select[UUID],
+        user_ids: Iterable[UUID],
+    ) -> None:
+        self._append_changes(
+            build_append_statement(entity_ids), entity_type, frozenset(user_ids)
+        )
+
+    def _append_changes(
+        self,
+        statement: Insert,
+        entity_type: EntityType,
+        user_ids: frozenset[UUID],
+        **parameters: object,
+    ) -> None:
+        if unlocked_ids := user_ids - self._locked_user_ids:
+            raise RuntimeError(f"counter of user {min(unlocked_ids)} is not locked")
+        parameters |= {"type": entity_type.value, "user_ids": list(user_ids)}
+        get_connection(self._session).execute(statement, parameters)
+        self.changed_user_ids |= user_ids

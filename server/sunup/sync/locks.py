@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, any_, bindparam, func, select, union
 from sqlalchemy.orm import Session
 
+from sunup.core.database import get_connection
 from sunup.core.errors import UnauthorizedError
 from sunup.projects.models import MembershipRow
 from sunup.sync.models import SyncCounterRow
@@ -42,10 +43,11 @@ def lock_sync_counters(
     """
     parameters = {"actor_id": actor_id, "joining_project_id": joining_project_id}
     while True:
-        locked_ids = set(session.scalars(LOCK_COUNTERS, parameters))
+        connection = get_connection(session)
+        locked_ids = set(connection.scalars(LOCK_COUNTERS, parameters))
         if actor_id not in locked_ids:
             raise UnauthorizedError(f"user {actor_id} has been deleted")
         # Someone may have joined a project while the statement above waited for a lock.
-        if locked_ids >= set(session.scalars(SELECT_AFFECTED_USER_IDS, parameters)):
+        if locked_ids >= set(connection.scalars(SELECT_AFFECTED_USER_IDS, parameters)):
             return locked_ids
         session.rollback()

@@ -4,19 +4,16 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from sunup.core.bulk import build_bulk_insert, write_rows
+from sunup.core.database import get_connection
 from sunup.core.errors import ServiceError
 from sunup.sync.models import ProcessedMutationRow
 from sunup.sync.schemas import MutationResult, MutationStatus
 from sunup.sync.transaction import WriteTransaction
 
-SELECT_RESULTS = select(
-    ProcessedMutationRow.id,
-    ProcessedMutationRow.status,
-    ProcessedMutationRow.error_code,
-    ProcessedMutationRow.canonical_id,
-).where(
-    ProcessedMutationRow.id == any_(bindparam("mutation_ids", type_=ARRAY(Uuid))),
-    ProcessedMutationRow.user_id == bindparam("user_id"),
+# Filtered by user in Python: with that condition in SQL, stale statistics can make
+# PostgreSQL scan all of the user's rows.
+SELECT_RESULTS = select(ProcessedMutationRow).where(
+    ProcessedMutationRow.id == any_(bindparam("mutation_ids", type_=ARRAY(Uuid)))
 )
 INSERT_RESULTS = build_bulk_insert(ProcessedMutationRow)
 
@@ -28,12 +25,13 @@ class MutationLog:
         self, transaction: WriteTransaction, mutation_ids: Iterable[UUID]
     ) -> None:
         self._transaction = transaction
-        parameters = {
-            "mutation_ids": list(mutation_ids),
-            "user_id": transaction.actor_id,
+        connection = get_connection(transaction.session)
+        rows = connection.execute(SELECT_RESULTS, {"mutation_ids": list(mutation_ids)})
+        self._results = {
+            row.id: MutationResult.model_validate(row, from_attributes=True)
+            for row in rows
+            if row.user_id == transaction.actor_id
         }
-        rows = transaction.session.execute(SELECT_RESULTS, parameters).mappings()
-        self._results = {row["id"]: MutationResult(**row) for row in rows}
         self._new_results: list[MutationResult] = []
 
     def apply_once(

@@ -135,8 +135,11 @@ def select_user() -> EntitySelect:
     ).where(UserRow.id == USER_ID)
 
 
+SELECT_USER = select_user()
+
+
 def load_user(session: Session, user_id: UUID, inbox_domain: str) -> User:
     rows = session.execute(
-        select_user(), {"user_id": user_id, "inbox_domain": inbox_domain}
+        SELECT_USER, {"user_id": user_id, "inbox_domain": inbox_domain}
     )
     return User.model_validate(rows.mappings().one())

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Row, Select, Text, bindparam, case, cast, literal_column, select
 from sqlalchemy.orm import Session
 
+from sunup.core.database import get_connection
 from sunup.core.errors import UnauthorizedError
 from sunup.core.schemas import format_instant
 from sunup.focus.models import FocusSessionRow
@@ -72,7 +73,8 @@ SELECT_COUNTER = select(SyncCounterRow.epoch, SyncCounterRow.version).where(
 def read_changes(
     session: Session, user_id: UUID, since: str | None, inbox_domain: str, now: datetime
 ) -> str:
-    counter = session.execute(SELECT_COUNTER, {"user_id": user_id}).one_or_none()
+    connection = get_connection(session)
+    counter = connection.execute(SELECT_COUNTER, {"user_id": user_id}).one_or_none()
     if counter is None:
         raise UnauthorizedError(f"user {user_id} has been deleted")
     latest = Cursor(counter.epoch, counter.version)
@@ -85,7 +87,7 @@ def read_changes(
             "version": cursor.version,
             "inbox_domain": inbox_domain,
         }
-        changes = session.execute(SELECT_PAGE, parameters).all()
+        changes = connection.execute(SELECT_PAGE, parameters).all()
     if changes:
         cursor = Cursor(latest.epoch, changes[-1].version)
     has_more = len(changes) == PAGE_SIZE and cursor.version < latest.version

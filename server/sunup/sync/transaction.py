@@ -7,10 +7,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from sunup.services import Services
-from sunup.sync.change_log import ChangeBuffer
+from sunup.sync.change_log import ChangeRecorder
 from sunup.sync.events import CommitEvents
 from sunup.sync.locks import lock_sync_counters
 from sunup.sync.models import EntityType
@@ -25,7 +26,7 @@ class WriteTransaction:
     # Read after the locks were granted, so no timestamp in the locked data is later.
     now: datetime
     events: CommitEvents
-    _changes: ChangeBuffer
+    _changes: ChangeRecorder
 
     def record_changes(
         self,
@@ -34,7 +35,16 @@ class WriteTransaction:
         user_ids: Iterable[UUID],
     ) -> None:
         """`user_ids` are all who can read the entities before or after the write."""
-        self._changes.add_changes(entity_type, entity_ids, user_ids)
+        self._changes.buffer_changes(entity_type, entity_ids, user_ids)
+
+    def record_selected_changes(
+        self,
+        entity_type: EntityType,
+        entity_ids: Select[UUID],
+        user_ids: Iterable[UUID],
+    ) -> None:
+        """Record the ids that the query selects now, without loading them."""
+        self._changes.write_selected_changes(entity_type, entity_ids, user_ids)
 
     def record_private_change(self, entity_type: EntityType, entity_id: UUID) -> None:
         """Record a change to an entity that only the actor can read."""
@@ -51,13 +61,12 @@ def begin_write(
     An exception rolls everything back. Raises UnauthorizedError for a deleted actor.
     """
     with services.database.begin_transaction() as session:
-        changes = ChangeBuffer(
-            lock_sync_counters(session, actor_id, joining_project_id)
-        )
+        locked_user_ids = lock_sync_counters(session, actor_id, joining_project_id)
+        changes = ChangeRecorder(session, locked_user_ids)
         events = CommitEvents(actor_id)
         yield WriteTransaction(session, actor_id, services.clock.now(), events, changes)
-        changes.write_changes(session)
-    events.changed_user_ids |= changes.user_ids
+        changes.write_buffered_changes()
+    events.changed_user_ids |= changes.changed_user_ids
     notify_listeners(services, events)
 
 

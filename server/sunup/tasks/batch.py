@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select
 
 from sunup.core.bulk import build_bulk_insert, build_bulk_upsert, write_rows
+from sunup.core.database import get_connection
 from sunup.core.errors import NotFoundError
 from sunup.projects.access import ProjectAccess, load_accessible_projects
 from sunup.sync.aliases import load_aliases
@@ -36,7 +37,8 @@ class TaskBatch:
     ) -> None:
         self.actor_id = transaction.actor_id
         self._transaction = transaction
-        rows = transaction.session.execute(SELECT_TASKS, {"task_ids": list(task_ids)})
+        connection = get_connection(transaction.session)
+        rows = connection.execute(SELECT_TASKS, {"task_ids": list(task_ids)})
         self._stored_tasks = {row["id"]: TaskRecord(**row) for row in rows.mappings()}
         self._tasks = {
             task_id: copy(task) for task_id, task in self._stored_tasks.items()

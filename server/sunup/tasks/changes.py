@@ -1,12 +1,15 @@
-"""Derives changes and commit events from a task's state before and after a write."""
+"""Records the changes and commit events that a write to tasks causes."""
 
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sunup.projects.access import ProjectAccess
+from sqlalchemy import ColumnElement, func, select
+
+from sunup.projects.access import ProjectAccess, load_accessible_projects
 from sunup.sync.events import HandOff
 from sunup.sync.models import EntityType
 from sunup.sync.transaction import WriteTransaction
+from sunup.tasks.models import TaskRow
 from sunup.tasks.record import TaskRecord
 from sunup.tasks.schemas import OPEN_STATUSES
 
@@ -55,3 +58,23 @@ def record_task_change(
         transaction.events.hand_offs.append(
             HandOff(after.id, after.responsible_user_id)
         )
+
+
+def record_bulk_change(
+    transaction: WriteTransaction, condition: ColumnElement[bool]
+) -> None:
+    """Call it before a statement that changes visible tasks and adds no reader."""
+    projects = load_accessible_projects(transaction.session, transaction.actor_id)
+    groups = transaction.session.execute(
+        select(TaskRow.project_id, func.bool_or(TaskRow.status.in_(OPEN_STATUSES)))
+        .where(condition)
+        .group_by(TaskRow.project_id)
+    )
+    for project_id, has_open_task in groups:
+        reader_ids = (
+            projects[project_id].member_ids if project_id else {transaction.actor_id}
+        )
+        task_ids = select(TaskRow.id).where(condition, TaskRow.project_id == project_id)
+        transaction.record_selected_changes(EntityType.TASK, task_ids, reader_ids)
+        if has_open_task:
+            transaction.events.schedule_changed_user_ids |= reader_ids

@@ -1,19 +1,18 @@
 """Task writes that the server originates: inbound mail, MCP tools, sharing and jobs."""
 
-from dataclasses import replace
 from datetime import date
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, update
 
 from sunup.core.clock import to_epoch_ms
-from sunup.projects.access import load_accessible_projects
+from sunup.core.models import get_table
 from sunup.sync.merge import Edit
 from sunup.sync.transaction import WriteTransaction
 from sunup.sync.visibility import is_task_visible
 from sunup.tasks.batch import open_task_batch
-from sunup.tasks.changes import record_task_change
+from sunup.tasks.changes import record_bulk_change
 from sunup.tasks.models import TaskRow
 from sunup.tasks.mutations import apply_task_create, apply_task_update
 from sunup.tasks.record import TaskRecord
@@ -53,17 +52,12 @@ def overwrite_tasks(
     """
     if "assignee_id" in values:
         values = values | {"assigned_by_id": None}
-    session = transaction.session
-    conditions = (condition, is_task_visible(transaction.actor_id))
-    projects = load_accessible_projects(session, transaction.actor_id)
-    for row in session.execute(select(TaskRow.__table__).where(*conditions)).mappings():
-        task = TaskRecord(**row)
-        record_task_change(transaction, task, replace(task, **values), projects)
-
+    condition = and_(condition, is_task_visible(transaction.actor_id))
+    record_bulk_change(transaction, condition)
     timestamps = dict.fromkeys(values, to_epoch_ms(transaction.now))
-    session.execute(
-        update(TaskRow)
-        .where(*conditions)
+    transaction.session.execute(
+        update(get_table(TaskRow))
+        .where(condition)
         .values(
             **values,
             updated_at=func.greatest(TaskRow.updated_at, transaction.now),
@@ -74,11 +68,6 @@ def overwrite_tasks(
 
 def delete_tasks(transaction: WriteTransaction, condition: ColumnElement[bool]) -> None:
     """Delete the actor's visible tasks that match `condition`."""
-    projects = load_accessible_projects(transaction.session, transaction.actor_id)
-    rows = transaction.session.execute(
-        delete(TaskRow)
-        .where(condition, is_task_visible(transaction.actor_id))
-        .returning(*TaskRow.__table__.columns)
-    )
-    for row in rows.mappings():
-        record_task_change(transaction, TaskRecord(**row), None, projects)
+    condition = and_(condition, is_task_visible(transaction.actor_id))
+    record_bulk_change(transaction, condition)
+    transaction.session.execute(delete(get_table(TaskRow)).where(condition))

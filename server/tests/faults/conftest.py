@@ -2,7 +2,7 @@ from contextlib import ExitStack, closing
 from tempfile import TemporaryDirectory
 from uuid import uuid4
 
-import httpx
+import httpx2
 import pytest
 
 from dev.commands import (
@@ -73,7 +73,7 @@ def deployment(datastores, tmp_path_factory):
 @pytest.fixture(scope="package")
 def client(deployment):
     base_url = f"http://{LOOPBACK_HOST}:{deployment.ports.api}"
-    with httpx.Client(
+    with httpx2.Client(
         base_url=base_url, timeout=TIMEOUT_SEC, trust_env=False
     ) as client:
         yield client

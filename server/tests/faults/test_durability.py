@@ -4,11 +4,13 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import cache, partial
 from threading import Event
 
-import httpx
+import httpx2
 import pytest
 
 from sunup.sync.transaction import begin_write
 from tests.support.waiting import wait_for_lock_waiter, wait_until
+
+pytestmark = pytest.mark.xdist_group("faults")
 
 MIN_CAPTURE_COUNT = 5
 
@@ -26,7 +28,7 @@ def senders(deployment, owner):
             return owner.send_request(
                 "POST", "/sync", json=build_request(title)
             ).is_success
-        except httpx.TransportError:
+        except httpx2.TransportError:
             return False
 
     def send_by_smtp(title):

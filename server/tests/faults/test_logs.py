@@ -6,6 +6,8 @@ from sqlalchemy import text
 from tests.support.factories import create_account
 from tests.support.waiting import wait_until
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 SECRET_TEXT = "Confidential"
 JWT_PREFIX = "eyJ"
 

@@ -6,6 +6,8 @@ from tests.faults.deployment import TIMEOUT_SEC
 from tests.support.results import get_error
 from tests.support.waiting import wait_until
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 UNAVAILABLE = (503, "serviceUnavailable")
 CHANGED = '{"type":"changed"}'
 

@@ -9,6 +9,8 @@ from sunup.core.schemas import format_instant
 from tests.faults.deployment import WORKER_NAMES
 from tests.support.waiting import wait_for_lock_waiter, wait_until
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 APNS_REGISTRATION = {
     "transport": "apns",
     "sandbox": True,

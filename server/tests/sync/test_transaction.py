@@ -50,8 +50,8 @@ def test_failing_listener_does_not_fail_the_write(services, owner):
 
 def test_change_for_an_unlocked_user_raises(services, owner, stranger):
     with (
-        begin_write(services, owner.user_id) as transaction,
         pytest.raises(RuntimeError, match="is not locked"),
+        begin_write(services, owner.user_id) as transaction,
     ):
         transaction.record_changes(EntityType.TASK, [uuid4()], [stranger.user_id])
 
