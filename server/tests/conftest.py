@@ -45,19 +45,20 @@ def database(shared_database):
     return shared_database
 
 
+@pytest.fixture(scope="session")
+def base_settings(database_url):
+    """The development settings, with the production rate limits and CORS origins."""
+    environment = build_environment(Ports()) | {"DATABASE_URL": database_url}
+    return build_settings(environment).model_copy(
+        update={"auth": AuthSettings.model_construct(), "extra_cors_origins": []}
+    )
+
+
 @pytest.fixture
-def settings(database_url):
-    """The development settings, with the production rate limits."""
-    environment = build_environment(Ports()) | {
-        "DATABASE_URL": database_url,
-        "REDIS_KEY_PREFIX": f"sunup_test_{uuid4().hex}",
-    }
-    production_defaults = {
-        "auth": AuthSettings.model_construct(),
-        "extra_cors_origins": [],
-    }
-    yield build_settings(environment).model_copy(update=production_defaults)
-    delete_redis_keys(environment["REDIS_URL"], environment["REDIS_KEY_PREFIX"])
+def settings(base_settings):
+    key_prefix = f"sunup_test_{uuid4().hex}"
+    yield base_settings.model_copy(update={"redis_key_prefix": key_prefix}, deep=True)
+    delete_redis_keys(base_settings.redis_url, key_prefix)
 
 
 @pytest.fixture
