@@ -108,15 +108,6 @@ export function isInProgress({ status }: FocusTimer): boolean {
   return status === 'running' || status === 'paused';
 }
 
-/** Returns the number in its cycle of the current block or, in a break, of the last one. */
-export function getBlockNumber({
-  phase,
-  completedFocusCount,
-}: CyclePosition): number {
-  const blockIndex = completedFocusCount - (phase === 'focus' ? 0 : 1);
-  return (Math.max(0, blockIndex) % BLOCKS_PER_CYCLE) + 1;
-}
-
 /** Sums the blocks that began on `date` and have ended, a skipped or stopped one up to that point. */
 export function sumFocusedMinutes(
   sessions: readonly FocusSession[],

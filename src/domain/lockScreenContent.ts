@@ -1,5 +1,5 @@
 import type { FocusPhase, FocusSession } from '../services/generated';
-import { getBlockNumber, resolveSession } from './focusTimer';
+import { resolveSession } from './focusTimer';
 
 export interface LockScreenContent {
   taskTitle: string | null;
@@ -11,6 +11,17 @@ export interface LockScreenContent {
   remainingSec: number;
   durationSec: number;
   blockNumber: number;
+}
+
+/** Returns the number in its cycle of the block in progress, or else of the last completed one. */
+function getBlockNumber({
+  phase,
+  state,
+  completedFocusCount,
+}: FocusSession): number {
+  return phase === 'focus' && state !== 'finished'
+    ? completedFocusCount + 1
+    : Math.max(1, completedFocusCount);
 }
 
 /** Returns null when no cycle is under way. */

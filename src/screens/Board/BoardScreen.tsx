@@ -9,6 +9,10 @@ import { TabHeader } from '../../components/TabHeader/TabHeader';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import {
+  selectHasFinishedFirstPull,
+  selectIsOffline,
+} from '../../redux/selectors';
 import { selectScheduledTaskCount } from '../../redux/selectors/boardSelectors';
 import { sizes } from '../../theme';
 import { Board } from './Board';
@@ -20,6 +24,9 @@ export function BoardScreen(): ReactNode {
   const styles = useStyles();
   const { aboveTabBar } = useScreenInsets();
   const count = useAppSelector(selectScheduledTaskCount);
+  const isLoading = useAppSelector(
+    state => !selectHasFinishedFirstPull(state) && !selectIsOffline(state),
+  );
   const sidebarWidth = useIsWide() ? sizes.sidebar : 0;
   const estimatedWidth = useWindowDimensions().width - sidebarWidth;
   const [width, setWidth] = useState(estimatedWidth);
@@ -45,7 +52,7 @@ export function BoardScreen(): ReactNode {
             : t('board.noPlannedCount')
         }
       />
-      {count > 0 ? <Board width={width} /> : <EmptyBoard />}
+      {count > 0 || isLoading ? <Board width={width} /> : <EmptyBoard />}
     </View>
   );
 }

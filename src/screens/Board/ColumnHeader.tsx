@@ -38,9 +38,11 @@ export function ColumnHeader({ columnId }: { columnId: ColumnId }): ReactNode {
           </Text>
         )}
       </View>
-      <Text variant="eyebrow" color="onSurfaceVariant">
-        {t('board.columnCount', { taskCount: count })}
-      </Text>
+      {count > 0 && (
+        <Text variant="eyebrow" color="onSurfaceVariant">
+          {t('board.columnCount', { taskCount: count })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ type Props = { pager: Pager; dropColumnId: ColumnId | null };
 
 export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
   const styles = useStyles();
-  const { isPaged, columnWidth, centerInset, pageOffsets } = pager.layout;
+  const { columnWidth, centerInset, pageOffsets } = pager.layout;
 
   // Phones snap to `snapToOffsets`. A browser has only `pagingEnabled`, which snaps to where each
   // child is laid out, so there the columns are laid out further left and drawn shifted back.
@@ -31,9 +31,10 @@ export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
       snapToOffsets={pageOffsets}
       decelerationRate="fast"
       disableIntervalMomentum
-      scrollEnabled={isPaged}
+      alwaysBounceHorizontal={false}
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
+      onScroll={pager.onScroll}
       contentContainerStyle={contentInsets}
     >
       {COLUMN_IDS.map(columnId => (

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   clamp,
+  FadeOut,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -19,6 +20,7 @@ import type { CardDrag } from './useCardDrag';
 
 const TILT_DEGREES = -3;
 const EDGE_MARGIN = spacing.sm;
+const EXIT_ANIMATION = FadeOut.duration(durationsMs.short);
 
 type Props = {
   drag: CardDrag;
@@ -56,6 +58,7 @@ export function DragPreview({ drag, pointer, dropColumnId }: Props): ReactNode {
   return (
     <Animated.View
       aria-hidden
+      exiting={EXIT_ANIMATION}
       testID="dragPreview"
       style={[styles.preview, { width: cardFrame.width }, motionStyle]}
     >

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon/Icon';
+import { SkeletonList } from '../../components/SkeletonList/SkeletonList';
 import { Text } from '../../components/Text/Text';
 import { SCHEDULE_APPEARANCES } from '../../components/WhenSheet/scheduleAppearances';
 import type { ColumnId } from '../../domain/boardColumns';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectHasFinishedFirstPull } from '../../redux/selectors';
 import { sizes, TONES } from '../../theme';
 import { useStyles } from './Column.styles';
 
@@ -12,7 +15,11 @@ export function EmptyColumn({ columnId }: { columnId: ColumnId }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { icon, tone } = SCHEDULE_APPEARANCES[columnId];
+  const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
 
+  if (!hasFinishedFirstPull) {
+    return <SkeletonList />;
+  }
   return (
     <View style={styles.empty}>
       <View style={styles.emptyIcon}>

@@ -39,7 +39,9 @@ export function findDropColumn(
   if (containsPoint(pagerFrame, point)) {
     const contentX = point.x - pagerFrame.x + scrollOffset - BOARD_MARGIN;
     const index = (contentX + COLUMN_GAP / 2) / (columnWidth + COLUMN_GAP);
-    return COLUMN_IDS[Math.floor(index)] ?? null;
+    // The margins belong to the outer columns: scrolling at an edge leaves the pointer there.
+    const nearestIndex = Math.min(Math.max(0, index), COLUMN_IDS.length - 1);
+    return COLUMN_IDS[Math.floor(nearestIndex)] ?? null;
   }
   const tabIndex = tabFrames.findIndex(frame =>
     containsPoint(frame, point, TAB_HIT_SLOP),

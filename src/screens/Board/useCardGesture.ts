@@ -1,60 +1,40 @@
 import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
-import type { HostInstance } from 'react-native';
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+  PointerType,
+  usePanGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useCardDragController, type DragSource } from './CardDragContext';
+import { useCardDragController } from './CardDragContext';
 import type { Point } from './hitTesting';
 
 const LONG_PRESS_MS = 300;
 
-type CardGesture = {
-  gesture: PanGesture;
-  cardRef: RefObject<HostInstance | null>;
-  isDragged: boolean;
-};
+/** `onEnd` receives null when the system cancels the gesture. */
+export function useCardGesture(
+  taskId: string,
+  onStart: (point: Point) => void,
+  onEnd: (dropPoint: Point | null) => void,
+): PanGesture {
+  const { pointer, draggedTaskId } = useCardDragController();
+  const longPressMs = useSharedValue(LONG_PRESS_MS);
 
-export function useCardGesture({ taskId, columnId }: DragSource): CardGesture {
-  const { pointer, draggedTaskId, startDrag, endDrag } =
-    useCardDragController();
-  const cardRef = useRef<HostInstance>(null);
-  const [isDragged, setIsDragged] = useState(false);
-
-  const handleStart = (point: Point) => {
-    if (cardRef.current) {
-      setIsDragged(true);
-      startDrag({ taskId, columnId }, cardRef.current, point);
-    } else {
-      endDrag(null);
-    }
-  };
-  const handleEnd = (dropPoint: Point | null) => {
-    setIsDragged(false);
-    endDrag(dropPoint);
-  };
-
-  // A change from another device can unmount the card, and its gesture then reports no end.
-  const cancelDrag = useEffectEvent(() => {
-    if (isDragged) {
-      endDrag(null);
-    }
-  });
-  useEffect(() => () => cancelDrag(), []);
-
-  const gesture = usePanGesture({
-    activateAfterLongPress: LONG_PRESS_MS,
+  return usePanGesture({
+    activateAfterLongPress: longPressMs,
     activeCursor: 'grabbing',
+    onBegin: ({ pointerType }) => {
+      'worklet';
+      // Moving a mouse does not scroll, so its drag needs no long press.
+      if (pointerType === PointerType.MOUSE) {
+        longPressMs.set(0);
+      }
+    },
     onActivate: ({ absoluteX: x, absoluteY: y }) => {
       'worklet';
       if (draggedTaskId.get() === null) {
         draggedTaskId.set(taskId);
         pointer.set({ x, y });
-        scheduleOnRN(handleStart, { x, y });
+        scheduleOnRN(onStart, { x, y });
       }
     },
     onUpdate: ({ absoluteX: x, absoluteY: y }) => {
@@ -66,10 +46,12 @@ export function useCardGesture({ taskId, columnId }: DragSource): CardGesture {
     onDeactivate: ({ canceled }) => {
       'worklet';
       if (draggedTaskId.get() === taskId) {
-        scheduleOnRN(handleEnd, canceled ? null : pointer.get());
+        scheduleOnRN(onEnd, canceled ? null : pointer.get());
       }
     },
+    onFinalize: () => {
+      'worklet';
+      longPressMs.set(LONG_PRESS_MS);
+    },
   });
-
-  return { gesture, cardRef, isDragged };
 }

@@ -3,9 +3,11 @@ import { useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,6 +17,7 @@ export type Pager = {
   layout: BoardLayout;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
+  onScroll: ScrollHandlerProcessed;
   /** The page nearest to the scroll offset. */
   pageIndex: number;
   /** Does nothing for an index out of range. */
@@ -25,7 +28,10 @@ export function usePager(boardWidth: number): Pager {
   const { fontScale } = useWindowDimensions();
   const reducesMotion = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.x),
+  );
   const [pageIndex, setPageIndex] = useState(0);
   const layout = useMemo(
     () => getBoardLayout(boardWidth, fontScale),
@@ -55,5 +61,5 @@ export function usePager(boardWidth: number): Pager {
     }
   };
 
-  return { layout, scrollRef, scrollOffset, pageIndex, scrollToPage };
+  return { layout, scrollRef, scrollOffset, onScroll, pageIndex, scrollToPage };
 }

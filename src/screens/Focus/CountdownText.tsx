@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text/Text';
-import { getBlockNumber, type FocusTimer } from '../../domain/focusTimer';
+import type { FocusTimer } from '../../domain/focusTimer';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { formatCountdown, formatPhase } from '../../i18n/formatFocus';
 import { useStyles } from './Countdown.styles';
@@ -34,6 +36,8 @@ export function CountdownText({ timer, dialSize }: Props): ReactNode {
   const styles = useStyles();
   const statusText = useStatusText(timer);
   const fontSize = Math.round(dialSize * DIGITS_TO_DIAL_RATIO);
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && timer.status === 'waiting' ? statusText : null);
 
   const renderLabel = (text: string) => (
     <Text
@@ -49,7 +53,7 @@ export function CountdownText({ timer, dialSize }: Props): ReactNode {
 
   return (
     <>
-      {renderLabel(formatPhase(t, timer.phase, getBlockNumber(timer)))}
+      {renderLabel(formatPhase(t, timer.phase, timer.completedFocusCount + 1))}
       <View
         accessible
         role="timer"

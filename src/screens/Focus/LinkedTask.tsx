@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Sheet } from '../../components/Sheet/Sheet';
@@ -13,11 +14,15 @@ import { linkFocusTask } from '../../redux/thunks/focusThunks';
 import { useStyles } from './LinkedTask.styles';
 import { TaskPicker } from './TaskPicker';
 
+/** Below this, the card omits its details to leave room for the controls. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
 export function LinkedTask(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const task = useAppSelector(selectLinkedTask);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   const linkTask = (taskId: string) => {
@@ -31,6 +36,8 @@ export function LinkedTask(): ReactNode {
         <CheckableTaskCard
           key={task.id}
           task={task}
+          isCompact={isCompact}
+          style={isCompact ? styles.compactCard : styles.fullHeight}
           trailing={
             <IconButton
               icon={X}
@@ -45,7 +52,7 @@ export function LinkedTask(): ReactNode {
           icon={Plus}
           variant="plain"
           label={t('focus.chooseTask')}
-          style={styles.chooseButton}
+          style={[styles.chooseButton, !isCompact && styles.fullHeight]}
           onPress={() => setIsPickerVisible(true)}
         />
       )}

@@ -1,15 +1,18 @@
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Timer from 'lucide-react-native/icons/timer';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FirstPullState } from '../../components/FirstPullState/FirstPullState';
 import { Group } from '../../components/Group/Group';
 import { TextField } from '../../components/TextField/TextField';
-import { foldName } from '../../domain/foldName';
-import { normalizeLine } from '../../domain/normalizeText';
+import { searchTasks } from '../../domain/searchTasks';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectHasFinishedFirstPull } from '../../redux/selectors';
+import {
+  selectHasFinishedFirstPull,
+  selectProjects,
+  selectTags,
+} from '../../redux/selectors';
 import { selectLinkableTasks } from '../../redux/selectors/focusSelectors';
 import { TaskPickerRow } from './TaskPickerRow';
 
@@ -21,11 +24,17 @@ export function TaskPicker({ onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
   const tasks = useAppSelector(selectLinkableTasks);
+  const projects = useAppSelector(selectProjects);
+  const tags = useAppSelector(selectTags);
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => {
-    const foldedQuery = foldName(normalizeLine(query));
-    return tasks.filter(task => foldName(task.title).includes(foldedQuery));
-  }, [query, tasks]);
+  const deferredQuery = useDeferredValue(query.trim());
+  const matches = useMemo(
+    () =>
+      deferredQuery
+        ? searchTasks({ tasks, projects, tags }, deferredQuery)
+        : tasks,
+    [deferredQuery, projects, tags, tasks],
+  );
   const hiddenCount = matches.length - MAX_ROW_COUNT;
 
   if (tasks.length === 0) {
@@ -51,7 +60,8 @@ export function TaskPicker({ onSelect }: Props): ReactNode {
       />
       {matches.length === 0 ? (
         <EmptyState
-          icon={Search}
+          icon={SearchX}
+          tone="neutral"
           title={t('focus.picker.noMatchTitle')}
           message={t('focus.picker.noMatchMessage')}
         />
