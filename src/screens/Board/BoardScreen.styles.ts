@@ -14,10 +14,15 @@ export const useStyles = createStyles(() => ({
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs + spacing.xxs,
+    columnGap: spacing.xs,
     rowGap: spacing.sm,
     paddingHorizontal: BOARD_MARGIN,
   },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  page: { height: '100%', marginRight: COLUMN_GAP },
+  columns: {
+    height: '100%',
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingHorizontal: BOARD_MARGIN,
+  },
 }));

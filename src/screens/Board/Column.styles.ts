@@ -2,7 +2,6 @@ import { createStyles, radius, spacing } from '../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   column: {
-    flex: 1,
     overflow: 'hidden',
     borderRadius: radius.reviewCard,
     backgroundColor: colors.surfaceVariant,

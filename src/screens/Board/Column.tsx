@@ -19,10 +19,11 @@ const WINDOW_SIZE = 5;
 
 const getRowKey = (rowKey: string) => rowKey;
 
-type Props = { columnId: ColumnId; isDropTarget: boolean };
+type Props = { columnId: ColumnId; width: number; isDropTarget: boolean };
 
 export const Column = memo(function Column({
   columnId,
+  width,
   isDropTarget,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export const Column = memo(function Column({
     <View
       role="region"
       aria-label={t(SCHEDULE_APPEARANCES[columnId].titleKey)}
-      style={[styles.column, isDropTarget && styles.dropTarget]}
+      style={[styles.column, { width }, isDropTarget && styles.dropTarget]}
     >
       <ColumnHeader columnId={columnId} />
       <Animated.FlatList

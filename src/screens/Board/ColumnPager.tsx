@@ -1,27 +1,23 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { COLUMN_IDS, type ColumnId } from '../../domain/boardColumns';
 import { useStyles } from './BoardScreen.styles';
 import { Column } from './Column';
-import { BOARD_MARGIN, COLUMN_GAP } from './getBoardLayout';
 import type { Pager } from './usePager';
 
 type Props = { pager: Pager; dropColumnId: ColumnId | null };
 
 export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
   const styles = useStyles();
-  const { columnWidth, centerInset, pageOffsets } = pager.layout;
+  const { columnWidth, pageOffsets } = pager.layout;
 
-  // Phones snap to `snapToOffsets`. A browser has only `pagingEnabled`, which snaps to where each
-  // child is laid out, so there the columns are laid out further left and drawn shifted back.
-  const snapInset = Platform.OS === 'web' ? centerInset : 0;
-  const pageFrame = { left: snapInset, width: columnWidth };
-  const contentInsets = {
-    marginLeft: -snapInset,
-    paddingLeft: BOARD_MARGIN,
-    paddingRight: BOARD_MARGIN - COLUMN_GAP + snapInset,
-  };
+  // Phones snap to `snapToOffsets`. A browser has only `pagingEnabled`, which snaps to the start of
+  // each child, so a spacer starts at each offset and a negative margin puts the columns over them.
+  const spacerWidths = pageOffsets
+    .slice(1)
+    .map((offset, index) => offset - (pageOffsets[index] ?? 0));
+  const marginLeft = -Math.max(...pageOffsets);
 
   return (
     <Animated.ScrollView
@@ -35,16 +31,20 @@ export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       onScroll={pager.onScroll}
-      contentContainerStyle={contentInsets}
     >
-      {COLUMN_IDS.map(columnId => (
-        <View key={columnId} style={[styles.page, pageFrame]}>
+      {spacerWidths.map((width, index) => (
+        <View key={index} style={{ width }} />
+      ))}
+      <View style={[styles.columns, { marginLeft }]}>
+        {COLUMN_IDS.map(columnId => (
           <Column
+            key={columnId}
             columnId={columnId}
+            width={columnWidth}
             isDropTarget={columnId === dropColumnId}
           />
-        </View>
-      ))}
+        ))}
+      </View>
     </Animated.ScrollView>
   );
 }

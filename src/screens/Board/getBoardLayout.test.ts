@@ -4,7 +4,6 @@ it('centres the inner columns on a phone and aligns the outer ones with the marg
   expect(getBoardLayout(390, 1)).toEqual({
     isPaged: true,
     columnWidth: 304,
-    centerInset: 43,
     pageOffsets: [0, 287, 601, 888],
   });
 });

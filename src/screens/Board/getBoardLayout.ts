@@ -11,8 +11,6 @@ export type BoardLayout = {
   /** False when all the columns fit side by side. */
   isPaged: boolean;
   columnWidth: number;
-  /** From the board's edge to a centred column. */
-  centerInset: number;
   /** For each column, the scroll offset that centres it as far as the content allows. */
   pageOffsets: number[];
 };
@@ -36,5 +34,5 @@ export function getBoardLayout(
     const columnLeft = BOARD_MARGIN + index * (columnWidth + COLUMN_GAP);
     return Math.max(0, Math.min(columnLeft - centerInset, maxOffset));
   });
-  return { isPaged, columnWidth, centerInset, pageOffsets };
+  return { isPaged, columnWidth, pageOffsets };
 }

@@ -35,6 +35,8 @@ export function FocusScreen(): ReactNode {
       />
       <ScrollView
         alwaysBounceVertical={false}
+        // A touch in the task picker's modal also passes through this view.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: aboveTabBar }]}
       >
         <View style={styles.outerSpacer} />
