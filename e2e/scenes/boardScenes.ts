@@ -55,6 +55,11 @@ export const boardScenes: Scenes = {
   'board-loading': async ({ page, robin }) => {
     await page.route('**/sync', () => {});
     await openApp(page, robin, '/board');
-    await page.getByRole('progressbar').waitFor();
+    await page.getByRole('progressbar').first().waitFor();
+  },
+  'board-not-loaded': async ({ page, robin, t }) => {
+    await page.route('**/sync', route => route.abort());
+    await openApp(page, robin, '/board');
+    await page.getByRole('button', { name: t('common.tryAgain') }).waitFor();
   },
 };

@@ -14,6 +14,8 @@ import { DraggableCard } from './DraggableCard';
 import { EmptyColumn } from './EmptyColumn';
 
 const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
+/** Every mounted row below a change is animated, so a longer column would drop frames. */
+const MAX_ANIMATED_ROW_COUNT = 20;
 /** In viewports. Four lists are mounted at once. */
 const WINDOW_SIZE = 5;
 
@@ -54,7 +56,9 @@ export const Column = memo(function Column({
         data={rowKeys}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={
+          rowKeys.length <= MAX_ANIMATED_ROW_COUNT ? ROW_TRANSITION : undefined
+        }
         windowSize={WINDOW_SIZE}
         // Android would detach a dragged card, and end its gesture, once its column is off screen.
         removeClippedSubviews={false}
