@@ -10,7 +10,7 @@ type Props = { pager: Pager; dropColumnId: ColumnId | null };
 
 export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
   const styles = useStyles();
-  const { columnWidth, pageOffsets } = pager.layout;
+  const { isPaged, columnWidth, pageOffsets } = pager.layout;
 
   // Phones snap to `snapToOffsets`. A browser has only `pagingEnabled`, which snaps to the start of
   // each child, so a spacer starts at each offset and a negative margin puts the columns over them.
@@ -22,6 +22,7 @@ export function ColumnPager({ pager, dropColumnId }: Props): ReactNode {
   return (
     <Animated.ScrollView
       ref={pager.scrollRef}
+      tabIndex={isPaged ? 0 : undefined}
       horizontal
       pagingEnabled
       snapToOffsets={pageOffsets}
