@@ -1,19 +1,18 @@
 import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItem } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { ROW_TRANSITION } from '../../components/TaskCard/rowTransition';
 import { SCHEDULE_APPEARANCES } from '../../components/WhenSheet/scheduleAppearances';
 import { isHeadingId, type ColumnId } from '../../domain/boardColumns';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectColumnRowKeys } from '../../redux/selectors/boardSelectors';
-import { durationsMs } from '../../theme';
 import { useStyles } from './Column.styles';
 import { ColumnHeader } from './ColumnHeader';
 import { DraggableCard } from './DraggableCard';
 import { EmptyColumn } from './EmptyColumn';
 
-const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
 /** Every mounted row below a change is animated, so a longer column would drop frames. */
 const MAX_ANIMATED_ROW_COUNT = 20;
 /** In viewports. Four lists are mounted at once. */
