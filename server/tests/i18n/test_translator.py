@@ -32,3 +32,17 @@ def test_placeholder_in_a_value_stays_text():
         translate("en", "auth.codeSubject", code="{{count}}")
         == "{{count}} is your Sunup code"
     )
+
+
+@pytest.mark.parametrize(
+    ("locale", "count", "expected_text"),
+    [
+        ("pl-PL", 1, "1 zadanie na dzisiaj"),
+        ("pl-PL", 12, "12 zadań na dzisiaj"),
+        ("pl-PL", 22, "22 zadania na dzisiaj"),
+        ("fr-CA", 0, "0 tâche aujourd’hui"),
+        ("zh-CN", 1, "今天有 1 项任务"),
+    ],
+)
+def test_plural_form_follows_the_rules_of_the_locale(locale, count, expected_text):
+    assert translate(locale, "push.summaryToday", count=count) == expected_text

@@ -2,7 +2,6 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from sunup.i18n.translator import load_catalog
 from tests.support.fakes import START_TIME
 from tests.support.push import register_device, run_scan
 
@@ -97,10 +96,7 @@ def test_iphone_that_scheduled_the_summary_gets_no_push(
     assert gateway.pushes == []
 
 
-def test_summary_is_in_the_language_of_the_user(
-    services, gateway, owner, browser, monkeypatch
-):
-    monkeypatch.setitem(load_catalog("de"), "push.summaryTitle", "Guten Morgen")
+def test_summary_is_in_the_language_of_the_user(services, gateway, owner, browser):
     owner.create_task()
     update_user(owner, locale="de-AT")
 
