@@ -83,7 +83,7 @@ test('the link of a revoked invite says so', async ({
 
   await openApp(page, recipient, `/invite/${token}`);
 
-  await expect(page.getByText('This invite was withdrawn')).toBeVisible();
+  await expect(page.getByText('This invite was revoked')).toBeVisible();
 });
 
 test('a removed member loses the project without reloading', async ({

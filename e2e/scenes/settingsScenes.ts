@@ -76,7 +76,7 @@ export const settingsScenes: Scenes = {
   'assistant-credentials': openCredentials,
   'assistant-token-not-copied': async context => {
     await openCredentials(context);
-    await clickButton(context.page, context.t('accounts.connect.done'));
+    await clickButton(context.page, context.t('common.finish'));
     await context.page.getByRole('dialog').waitFor();
   },
 };

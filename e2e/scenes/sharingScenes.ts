@@ -117,7 +117,7 @@ export const sharingScenes: Scenes = {
       createEmailAddress('alex'),
     );
     await openApp(page, sam, `/invite/${token}`);
-    await page.getByText(t('accounts.accept.wrongAccountTitle')).waitFor();
+    await page.getByText(t('errors.wrongAccount')).waitFor();
   },
   'invite-joined': async context => {
     const { token } = await createSharedProject(context);

@@ -1,19 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { resources } from '../../src/locales/resources';
 
-export const LOCALES = [
-  'en',
-  'de',
-  'es',
-  'fr',
-  'it',
-  'ja',
-  'ko',
-  'nl',
-  'pl',
-  'pt',
-  'sv',
-  'zh-Hans',
-];
+export const LOCALES = Object.keys(resources);
 
 export const SOURCE_LOCALE = 'en';
 
@@ -32,10 +19,11 @@ export interface Message {
 
 const PLACEHOLDER = /\{\{\w+\}\}/;
 
-const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
-
 export function readTranslations(): Translation[] {
-  return [{ locale: 'en', strings: readJson('src/locales/en/native.json') }];
+  return Object.entries(resources).map(([locale, { translation }]) => ({
+    locale,
+    strings: translation.native,
+  }));
 }
 
 /** Lists the strings of `groups`, with the forms of each plural in one message. */

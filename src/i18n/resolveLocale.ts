@@ -3,7 +3,7 @@ export const FALLBACK_LANGUAGE = 'en';
 export type ResolvedLocale = {
   /** The name of the locale file. */
   language: string;
-  /** The device's own tag for that language, whose region sets date and number formats. */
+  /** The device's own tag for that language, whose region sets the date formats. */
   formatLocale: string;
 };
 

@@ -1,25 +1,27 @@
-import accounts from './en/accounts.json';
-import board from './en/board.json';
-import capture from './en/capture.json';
-import common from './en/common.json';
-import errors from './en/errors.json';
-import focus from './en/focus.json';
-import projects from './en/projects.json';
-import reminders from './en/reminders.json';
-import review from './en/review.json';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import ja from './ja.json';
+import ko from './ko.json';
+import nl from './nl.json';
+import pl from './pl.json';
+import pt from './pt.json';
+import sv from './sv.json';
+import zhHans from './zh-Hans.json';
 
-const en = {
-  accounts,
-  board,
-  capture,
-  common,
-  errors,
-  focus,
-  projects,
-  reminders,
-  review,
+export const resources = {
+  de: { translation: de },
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  it: { translation: it },
+  ja: { translation: ja },
+  ko: { translation: ko },
+  nl: { translation: nl },
+  pl: { translation: pl },
+  pt: { translation: pt },
+  sv: { translation: sv },
+  'zh-Hans': { translation: zhHans },
 };
-
-export const resources = { en: { translation: en } };
-
-export type Language = keyof typeof resources;

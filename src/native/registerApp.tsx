@@ -1,6 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently picks wrong plural forms.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import './polyfillPluralRules';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { startAppRuntime } from '../runtime/startAppRuntime';

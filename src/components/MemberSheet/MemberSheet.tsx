@@ -45,7 +45,7 @@ export function MemberSheet({
             key={member.userId}
             leading={<Avatar name={member.displayName} />}
             title={
-              member.userId === userId ? t('review.you') : member.displayName
+              member.userId === userId ? t('common.you') : member.displayName
             }
             subtitle={member.email}
             hasChevron={false}

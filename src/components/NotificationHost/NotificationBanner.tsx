@@ -62,7 +62,7 @@ export function NotificationBanner({
         <IconButton
           icon={X}
           variant="plain"
-          label={t('reminders.banner.dismiss')}
+          label={t('common.dismiss')}
           onPress={() => notifier.status.removeBanner(notification)}
         />
       </View>

@@ -46,7 +46,7 @@ export function PermissionSheet(): ReactNode {
             onPress={requestPermission}
           />
           <Button
-            label={t('reminders.permission.notNow')}
+            label={t('common.notNow')}
             variant="plain"
             size="small"
             onPress={closeSheet}

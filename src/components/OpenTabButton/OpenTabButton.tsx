@@ -13,7 +13,7 @@ export function OpenTabButton({ tabName }: Props): ReactNode {
   return (
     <Button
       variant="tonal"
-      label={t(`projects.goTo${tabName}`)}
+      label={t(`common.goTo${tabName}`)}
       onPress={() => openTab(tabName)}
     />
   );

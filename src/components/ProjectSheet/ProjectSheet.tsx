@@ -58,7 +58,7 @@ export function ProjectSheet({ taskId, onClose }: Props): ReactNode {
   return (
     <Sheet
       isVisible={task !== undefined}
-      title={t('review.picker.projectTitle')}
+      title={t('common.project')}
       onClose={onClose}
     >
       <NamePicker

@@ -47,7 +47,7 @@ export function SyncProblemSheet(): ReactNode {
             />
           )}
           <Button
-            label={t('errors.syncProblemDismiss')}
+            label={t('common.dismiss')}
             variant="secondary"
             onPress={() => dispatch(problemsRemoved(problemIds))}
           />

@@ -54,9 +54,9 @@ export function TagSheet({ taskId, onClose }: Props): ReactNode {
   return (
     <Sheet
       isVisible={task !== undefined}
-      title={t('review.picker.tagsTitle')}
+      title={t('common.tags')}
       onClose={onClose}
-      footer={<Button label={t('review.picker.done')} onPress={onClose} />}
+      footer={<Button label={t('common.finish')} onPress={onClose} />}
     >
       <NamePicker
         filterLabel={t('review.picker.tagFilter')}

@@ -68,13 +68,13 @@ it('reports an invite that was revoked while it was open', async () => {
   await pressButton('Join project');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'This invite was withdrawn',
+    'This invite was revoked',
   );
 });
 
 it.each([
   ['expired', 'This invite has expired'],
-  ['revoked', 'This invite was withdrawn'],
+  ['revoked', 'This invite was revoked'],
   ['used', 'This invite was already used'],
   ['joined', 'You’ve already joined'],
 ] as const)(

@@ -57,7 +57,7 @@ export function PendingInvite({ token, invite, onAccepted }: Props): ReactNode {
           onPress={joinProject}
         />
         <Button
-          label={t('accounts.accept.notNow')}
+          label={t('common.notNow')}
           variant="plain"
           size="small"
           onPress={navigation.goBack}

@@ -29,7 +29,7 @@ export function UnusableInvite({ reason, inviterName }: Props): ReactNode {
       message={t(`accounts.accept.${reason}Message`, { name: inviterName })}
     >
       <Button
-        label={t('accounts.accept.openInbox')}
+        label={t('common.goToInbox')}
         variant="tonal"
         onPress={() => openTab('Inbox')}
       />

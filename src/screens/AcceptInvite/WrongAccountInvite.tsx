@@ -26,7 +26,7 @@ export function WrongAccountInvite({ token, invite }: Props): ReactNode {
     <EmptyState
       icon={UserRoundX}
       tone="warning"
-      title={t('accounts.accept.wrongAccountTitle')}
+      title={t('errors.wrongAccount')}
       message={t('accounts.accept.wrongAccountMessage')}
     >
       <View style={styles.actions}>

@@ -29,7 +29,7 @@ export function EmptyBoard(): ReactNode {
         >
           <Button
             variant="tonal"
-            label={t('review.today.openInbox')}
+            label={t('common.goToInbox')}
             onPress={() => openTab('Inbox')}
           />
         </EmptyState>

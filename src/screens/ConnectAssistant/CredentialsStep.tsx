@@ -33,12 +33,7 @@ export function CredentialsStep({
   return (
     <StackScreen
       title={t('accounts.connect.setupTitle')}
-      footer={
-        <Button
-          label={t('accounts.connect.done')}
-          onPress={navigation.goBack}
-        />
-      }
+      footer={<Button label={t('common.finish')} onPress={navigation.goBack} />}
     >
       <Notice
         icon={KeyRound}

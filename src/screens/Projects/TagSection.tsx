@@ -23,7 +23,7 @@ export function TagSection(): ReactNode {
 
   return (
     <View style={styles.tagSection}>
-      <SectionTitle title={t('projects.tags')} />
+      <SectionTitle title={t('common.tags')} />
       <View style={styles.tags}>
         {tags.map(tag => (
           <Chip

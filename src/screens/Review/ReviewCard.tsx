@@ -47,7 +47,7 @@ export function ReviewCard({
         <Chip
           icon={Hash}
           tone={project ? 'primary' : 'neutral'}
-          label={project?.name ?? t('review.card.addProject')}
+          label={project?.name ?? t('common.project')}
           aria-label={
             project && t('review.card.projectLabel', { name: project.name })
           }

@@ -71,7 +71,7 @@ export function ReviewSummary({ taskIds, onRestart }: Props): ReactNode {
           />
         )}
         <Button
-          label={t('review.summary.goToToday')}
+          label={t('common.goToToday')}
           onPress={() => openTab('Today')}
         />
       </View>

@@ -34,7 +34,7 @@ export function RemindersSection(): ReactNode {
           value={
             user.summaryEnabled
               ? formatTime(toLocalDate(today, user.summaryTime))
-              : t('reminders.settings.summaryOff')
+              : t('reminders.check.off')
           }
           onPress={() => setSheetVisible(true)}
         />

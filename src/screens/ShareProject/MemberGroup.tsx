@@ -43,7 +43,7 @@ export function MemberGroup({ members, onRemove }: Props): ReactNode {
   };
 
   return (
-    <Group title={t('accounts.share.members')}>
+    <Group title={t('projects.members')}>
       {members.map(member => {
         const isCurrentUser = member.userId === userId;
         return (
@@ -55,7 +55,7 @@ export function MemberGroup({ members, onRemove }: Props): ReactNode {
                 tone={isCurrentUser ? 'primary' : 'info'}
               />
             }
-            title={isCurrentUser ? t('accounts.share.you') : member.displayName}
+            title={isCurrentUser ? t('common.you') : member.displayName}
             subtitle={member.email}
             trailing={renderTrailing(member)}
           />

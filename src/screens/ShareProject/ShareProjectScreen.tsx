@@ -40,11 +40,11 @@ export function ShareProjectScreen(): ReactNode {
         <EmptyState
           icon={FolderX}
           tone="neutral"
-          title={t('accounts.share.missingTitle')}
+          title={t('projects.project.missingTitle')}
           message={t('errors.notFound')}
         >
           <Button
-            label={t('accounts.share.openProjects')}
+            label={t('common.goToProjects')}
             onPress={() => openTab('Projects')}
           />
         </EmptyState>

@@ -69,7 +69,7 @@ export function DeleteTaskButton({ task, onDeleted }: Props): ReactNode {
             <Row
               icon={CircleX}
               tone="warning"
-              title={t('review.detail.drop')}
+              title={t('review.card.drop')}
               subtitle={t('review.detail.dropHint')}
               hasChevron={false}
               onPress={handleDrop}

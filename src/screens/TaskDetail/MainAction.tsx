@@ -39,7 +39,7 @@ export function MainAction({ task }: { task: Task }): ReactNode {
       return (
         <Button
           icon={RotateCcw}
-          label={t('review.detail.restore')}
+          label={t('projects.dropped.restore')}
           onPress={() => restoreTask(task.id)}
         />
       );

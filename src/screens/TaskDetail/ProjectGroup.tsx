@@ -57,7 +57,7 @@ export function ProjectGroup({ task }: { task: Task }): ReactNode {
         <Row
           icon={Hash}
           tone={project ? 'primary' : 'neutral'}
-          title={t('review.detail.project')}
+          title={t('common.project')}
           subtitle={
             canEditProject ? undefined : t('review.detail.projectLocked')
           }
@@ -67,7 +67,7 @@ export function ProjectGroup({ task }: { task: Task }): ReactNode {
         <Row
           icon={AtSign}
           tone={tagNames.length > 0 ? 'info' : 'neutral'}
-          title={t('review.detail.tags')}
+          title={t('common.tags')}
           value={
             tagNames.join(t('review.detail.tagSeparator')) ||
             t('review.detail.noTags')
@@ -84,7 +84,7 @@ export function ProjectGroup({ task }: { task: Task }): ReactNode {
           }
           value={
             getResponsibleUserId(task) === userId
-              ? t('review.you')
+              ? t('common.you')
               : findResponsibleMember(task, project)?.displayName
           }
           onPress={canHandOff ? () => openSheet('member') : undefined}

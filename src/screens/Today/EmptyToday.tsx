@@ -36,7 +36,7 @@ export function EmptyToday(): ReactNode {
       ) : (
         <Button
           variant="tonal"
-          label={t('review.today.openInbox')}
+          label={t('common.goToInbox')}
           onPress={() => openTab('Inbox')}
         />
       )}

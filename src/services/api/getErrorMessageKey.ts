@@ -1,9 +1,9 @@
-import errorMessages from '../../locales/en/errors.json';
+import en from '../../locales/en.json';
 
-type KnownErrorCode = keyof typeof errorMessages;
+type KnownErrorCode = keyof typeof en.errors;
 
 function isKnownErrorCode(errorCode: string): errorCode is KnownErrorCode {
-  return Object.hasOwn(errorMessages, errorCode);
+  return Object.hasOwn(en.errors, errorCode);
 }
 
 /** Returns the translation key for a server or validation `errorCode`. */
