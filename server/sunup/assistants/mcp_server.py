@@ -43,7 +43,7 @@ def create_mcp_server(services: Services) -> Server[object]:
     )
 
 
-def get_connection(context: RequestContext) -> AssistantConnectionRow:
+def get_assistant_connection(context: RequestContext) -> AssistantConnectionRow:
     """Return the connection that `McpEndpoint` authenticated."""
     if context.request is None:
         raise RuntimeError("context has no HTTP request")
@@ -54,7 +54,7 @@ def get_connection(context: RequestContext) -> AssistantConnectionRow:
 async def handle_list_tools(
     context: RequestContext, params: types.PaginatedRequestParams | None
 ) -> types.ListToolsResult:
-    scopes = get_connection(context).scopes
+    scopes = get_assistant_connection(context).scopes
     return types.ListToolsResult(
         tools=[tool.to_mcp_tool() for tool in TOOLS if tool.scope in scopes]
     )
@@ -63,7 +63,7 @@ async def handle_list_tools(
 async def handle_call_tool(
     services: Services, context: RequestContext, params: types.CallToolRequestParams
 ) -> types.CallToolResult:
-    connection = get_connection(context)
+    connection = get_assistant_connection(context)
     try:
         result = await run_in_threadpool(call_tool, services, connection, params)
     except ServiceError as error:

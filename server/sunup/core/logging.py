@@ -36,7 +36,7 @@ def configure_logging() -> None:
     handler.setFormatter(
         RedactingJsonFormatter(["levelname", "name", "message"], timestamp=True)
     )
-    # At INFO, libraries log URLs and addresses: httpx logs push endpoints, aiosmtpd
+    # At INFO, libraries log URLs and addresses: httpx2 logs push endpoints, aiosmtpd
     # senders.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("sunup").setLevel(logging.INFO)

@@ -5,7 +5,17 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Table, Text
+from sqlalchemy import (
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    Table,
+    Text,
+    column,
+)
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 NAMING_CONVENTION = {
@@ -38,6 +48,11 @@ class Base(DeclarativeBase):
 
 def get_table(model: type[Base]) -> Table:
     return Base.metadata.tables[model.__tablename__]
+
+
+def build_sparse_index(column_name: str) -> Index:
+    """Index only non-null values, so that most writes do not update the index."""
+    return Index(None, column_name, postgresql_where=column(column_name).is_not(None))
 
 
 # A column whose row is deleted with the user.

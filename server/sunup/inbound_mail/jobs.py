@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import delete
 
 from sunup.inbound_mail.models import ReceivedMailRow
 from sunup.jobs.definition import JobDefinition
+from sunup.jobs.retention import delete_old_rows
 from sunup.services import Services
 
 # Mail servers stop retrying after about five days.
@@ -12,11 +12,7 @@ RECEIVED_MAIL_RETENTION = timedelta(days=30)
 
 
 def delete_old_mail_fingerprints(services: Services) -> None:
-    cutoff = services.clock.now() - RECEIVED_MAIL_RETENTION
-    with services.database.begin_transaction() as session:
-        session.execute(
-            delete(ReceivedMailRow).where(ReceivedMailRow.received_at <= cutoff)
-        )
+    delete_old_rows(services, ReceivedMailRow.received_at, RECEIVED_MAIL_RETENTION)
 
 
 INBOUND_MAIL_JOBS = (

@@ -69,7 +69,7 @@ class HttpPushGateway(PushGateway):
         ).result()
 
     def _get_event_loop(self) -> asyncio.AbstractEventLoop:
-        """The loop owns the connections. It starts on first use, after Celery forks."""
+        """The loop owns the connections. Only a process that sends starts it."""
         with self._event_loop_lock:
             if self._event_loop is None:
                 self._event_loop = asyncio.new_event_loop()

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import delete
 
 from sunup.jobs.definition import JobDefinition
+from sunup.jobs.retention import delete_old_rows
 from sunup.push.leases import claim_deliveries
 from sunup.push.models import PushDeliveryRow
 from sunup.push.sender import attempt_deliveries
@@ -26,11 +26,7 @@ def send_due_pushes(services: Services) -> None:
 
 
 def delete_old_deliveries(services: Services) -> None:
-    cutoff = services.clock.now() - DELIVERY_RETENTION
-    with services.database.begin_transaction() as session:
-        session.execute(
-            delete(PushDeliveryRow).where(PushDeliveryRow.occurred_at <= cutoff)
-        )
+    delete_old_rows(services, PushDeliveryRow.occurred_at, DELIVERY_RETENTION)
 
 
 PUSH_JOBS = (

@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sunup.core.models import Base
+from sunup.core.models import Base, build_sparse_index
 from sunup.push.payloads import PushKind
-from sunup.tasks.models import build_sparse_index
 
 
 class PushDeliveryRow(Base):

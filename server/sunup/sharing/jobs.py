@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import delete
 
 from sunup.jobs.definition import JobDefinition
+from sunup.jobs.retention import delete_old_rows
 from sunup.services import Services
 from sunup.sharing.models import InviteRow
 
@@ -12,9 +12,7 @@ EXPIRED_INVITE_RETENTION = timedelta(days=30)
 
 
 def delete_expired_invites(services: Services) -> None:
-    cutoff = services.clock.now() - EXPIRED_INVITE_RETENTION
-    with services.database.begin_transaction() as session:
-        session.execute(delete(InviteRow).where(InviteRow.expires_at <= cutoff))
+    delete_old_rows(services, InviteRow.expires_at, EXPIRED_INVITE_RETENTION)
 
 
 SHARING_JOBS = (

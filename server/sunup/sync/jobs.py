@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import delete
 
 from sunup.jobs.definition import JobDefinition
+from sunup.jobs.retention import delete_old_rows
 from sunup.services import Services
 from sunup.sync.models import ProcessedMutationRow
 
@@ -12,13 +12,9 @@ PROCESSED_MUTATION_RETENTION = timedelta(days=180)
 
 
 def delete_old_mutation_results(services: Services) -> None:
-    cutoff = services.clock.now() - PROCESSED_MUTATION_RETENTION
-    with services.database.begin_transaction() as session:
-        session.execute(
-            delete(ProcessedMutationRow).where(
-                ProcessedMutationRow.processed_at <= cutoff
-            )
-        )
+    delete_old_rows(
+        services, ProcessedMutationRow.processed_at, PROCESSED_MUTATION_RETENTION
+    )
 
 
 SYNC_JOBS = (JobDefinition(delete_old_mutation_results, schedule=crontab(minute="23")),)

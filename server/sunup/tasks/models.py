@@ -1,17 +1,12 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Uuid, column, func
+from sqlalchemy import ForeignKey, Uuid, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sunup.core.models import Base, UserForeignKey
+from sunup.core.models import Base, UserForeignKey, build_sparse_index
 from sunup.tasks.schemas import TaskSource, TaskStatus
-
-
-def build_sparse_index(column_name: str) -> Index:
-    """Index only non-null values, so that a plain capture updates few indexes."""
-    return Index(None, column_name, postgresql_where=column(column_name).is_not(None))
 
 
 class TaskRow(Base):

@@ -41,10 +41,6 @@ def senders(deployment, owner):
     return {"http": send_by_http, "smtp": send_by_smtp}
 
 
-def list_titles(account):
-    return sorted(task["title"] for task in account.list_tasks())
-
-
 @pytest.mark.parametrize(
     ("protocol", "process_name"), [("http", "api"), ("smtp", "inbound_mail")]
 )
@@ -64,7 +60,7 @@ def test_retry_after_a_kill_mid_request_saves_one_task(
 
     assert not interrupted_request.result()
     assert send_title("Interrupted")
-    assert list_titles(owner) == ["Acknowledged", "Interrupted"]
+    assert owner.list_titles() == ["Acknowledged", "Interrupted"]
 
 
 @pytest.mark.parametrize("protocol", ["http", "smtp"])
@@ -89,4 +85,4 @@ def test_postgres_crash_loses_no_acknowledged_task(
             stop_event.set()
     captures.result()
 
-    assert list_titles(owner) == acknowledged_titles
+    assert owner.list_titles() == acknowledged_titles

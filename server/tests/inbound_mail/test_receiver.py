@@ -12,10 +12,6 @@ from tests.inbound_mail.messages import build_message
 MESSAGE = build_message(message_id="<1@example.com>")
 
 
-def list_titles(account):
-    return sorted(task["title"] for task in account.list_tasks())
-
-
 def regenerate_address(account):
     response = account.send_request("POST", "/inbox-address/regenerate")
     return response.json()["inboxAddress"]
@@ -41,7 +37,7 @@ def test_mail_with_neither_subject_nor_text_has_a_default_title(
 ):
     send_mail(address, build_message("", ""))
 
-    assert list_titles(owner) == ["(No subject)"]
+    assert owner.list_titles() == ["(No subject)"]
 
 
 def test_mail_is_accepted_over_starttls(
@@ -52,31 +48,31 @@ def test_mail_is_accepted_over_starttls(
 
     send_mail(address, MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]
 
 
 def test_recipient_matches_in_any_case(send_mail, owner, address):
     send_mail(address.upper(), MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]
 
 
 def test_recipient_matches_with_a_plus_suffix(send_mail, owner, address):
     send_mail(address.replace("@", "+bills@"), MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]
 
 
 def test_each_recipient_gets_a_task(send_mail, owner, member, address):
     send_mail([address, member.user["inboxAddress"]], MESSAGE)
 
-    assert list_titles(owner) == list_titles(member) == ["Call plumber"]
+    assert owner.list_titles() == member.list_titles() == ["Call plumber"]
 
 
 def test_unknown_alias_is_accepted_and_creates_nothing(send_mail, owner, address):
     send_mail("unknown@in.sunup.example", f"To: {address}\r\n".encode() + MESSAGE)
 
-    assert list_titles(owner) == []
+    assert owner.list_titles() == []
 
 
 def test_recipient_in_another_domain_is_refused(send_mail):
@@ -87,7 +83,7 @@ def test_recipient_in_another_domain_is_refused(send_mail):
 def test_regenerated_address_receives_mail(send_mail, owner):
     send_mail(regenerate_address(owner), MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]
 
 
 def test_replaced_address_is_accepted_and_creates_nothing(send_mail, owner, address):
@@ -95,7 +91,7 @@ def test_replaced_address_is_accepted_and_creates_nothing(send_mail, owner, addr
 
     send_mail(address, MESSAGE)
 
-    assert list_titles(owner) == []
+    assert owner.list_titles() == []
 
 
 def test_regenerated_address_syncs_to_other_devices(owner):
@@ -111,7 +107,7 @@ def test_redelivery_creates_no_second_task(send_mail, owner, address):
 
     send_mail(address, b"Received: by backup.example.com\r\n" + MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]
 
 
 def test_different_mail_with_a_reused_message_id_is_kept(send_mail, owner, address):
@@ -119,7 +115,7 @@ def test_different_mail_with_a_reused_message_id_is_kept(send_mail, owner, addre
 
     send_mail(address, build_message("Pay rent", message_id="<1@example.com>"))
 
-    assert list_titles(owner) == ["Call plumber", "Pay rent"]
+    assert owner.list_titles() == ["Call plumber", "Pay rent"]
 
 
 def test_repeated_mail_without_a_message_id_is_kept(send_mail, owner, address):
@@ -127,7 +123,7 @@ def test_repeated_mail_without_a_message_id_is_kept(send_mail, owner, address):
 
     send_mail(address, build_message())
 
-    assert list_titles(owner) == ["Call plumber"] * 2
+    assert owner.list_titles() == ["Call plumber"] * 2
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(29, 1), (30, 2)])
@@ -157,4 +153,4 @@ def test_retry_after_a_failed_commit_creates_the_task(send_mail, owner, address)
 
     send_mail(address, MESSAGE)
 
-    assert list_titles(owner) == ["Call plumber"]
+    assert owner.list_titles() == ["Call plumber"]

@@ -71,5 +71,8 @@ class Account:
     def list_tasks(self):
         return self.pull_changes()["tasks"]
 
+    def list_titles(self):
+        return sorted(task["title"] for task in self.list_tasks())
+
     def find_task(self, task_id):
         return next((task for task in self.list_tasks() if task["id"] == task_id), None)
