@@ -11,7 +11,7 @@ from sunup.http.error_handlers import add_error_handlers
 from sunup.http.request_log import RequestLogMiddleware
 from sunup.services import Services
 from sunup.settings import Settings
-from sunup.sync.notifications import ChangeBroadcaster
+from sunup.sync.broadcaster import ChangeBroadcaster
 
 CORS_MAX_AGE_SEC = 2 * 60 * 60
 

@@ -15,6 +15,7 @@ from sunup.services import Services
 from sunup.sharing.members import release_tasks
 from sunup.sharing.models import InviteRow
 from sunup.sync.models import EntityType
+from sunup.sync.notifications import publish_revocation
 from sunup.sync.transaction import WriteTransaction, begin_write
 from sunup.tasks.models import TaskRow
 from sunup.tasks.service import delete_tasks
@@ -35,8 +36,7 @@ def delete_user(services: Services, user_id: UUID) -> None:
         session.execute(delete(SignInCodeRow).filter_by(email=user.email))
         # Every remaining row of the user has a cascading foreign key.
         session.delete(user)
-        # The notification closes the user's WebSockets.
-        transaction.events.changed_user_ids.add(user_id)
+    publish_revocation(services, user_id)
 
     try:
         for mail in mails:

@@ -5,7 +5,7 @@ from sunup.auth.schemas import CodeRequest, SessionResponse, VerifyRequest
 from sunup.auth.service import consume_sign_in_code, send_sign_in_code
 from sunup.auth.sessions import create_session, revoke_session
 from sunup.http.dependencies import ClientIpDep, ServicesDep
-from sunup.sync.notifications import publish_change
+from sunup.sync.notifications import publish_revocation
 from sunup.users.service import get_or_create_user
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -39,4 +39,4 @@ def verify_code(
 def delete_session(principal: PrincipalDep, services: ServicesDep) -> None:
     with services.database.begin_transaction() as session:
         revoke_session(session, principal.session_id)
-    publish_change(services, [principal.user_id])
+    publish_revocation(services, principal.user_id)

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
@@ -35,9 +37,9 @@ class Principal:
     session_id: UUID
 
 
-def derive_signing_key(services: Services) -> jwt.Key:
-    secret = derive_key(services.settings.secret_key, "session-token")
-    return jwt.Key.load(secret, TOKEN_ALGORITHM)
+@cache
+def derive_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(derive_key(secret_key, "session-token"), TOKEN_ALGORITHM)
 
 
 def create_session(
@@ -51,18 +53,20 @@ def create_session(
         expires_at=now + SESSION_IDLE_TIMEOUT,
     )
     session.add(row)
+    key = derive_signing_key(services.settings.secret_key)
     claims = {"aud": TOKEN_AUDIENCE, "sub": str(user_id), "sid": str(row.id)}
     return SessionResponse(
-        token=jwt.encode(claims, derive_signing_key(services), TOKEN_ALGORITHM),
+        token=jwt.encode(claims, key, TOKEN_ALGORITHM),
         user=load_user(session, user_id, services.settings.inbox_domain),
     )
 
 
 def decode_session_id(services: Services, token: str) -> UUID:
+    key = derive_signing_key(services.settings.secret_key)
     try:
         claims = jwt.decode(
             token,
-            derive_signing_key(services),
+            key,
             [TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
         )
@@ -92,5 +96,5 @@ def authenticate_token(services: Services, token: str) -> Principal:
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:
-    """After the commit, `publish_change` makes the session's WebSocket close."""
+    """After the commit, `publish_revocation` closes the session's WebSocket."""
     session.execute(delete(SessionRow).where(SessionRow.id == session_id))

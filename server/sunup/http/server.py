@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -10,6 +12,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
     """Serve `app` until SIGINT or SIGTERM."""
+    # Otherwise each full collection pauses requests to scan the imported modules.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,

@@ -10,6 +10,7 @@ from sunup.auth.sessions import authenticate_token, create_session
 from sunup.core.errors import ServiceError, UnauthorizedError
 from sunup.services import Services
 from sunup.sync.models import EntityType
+from sunup.sync.notifications import publish_revocation
 from sunup.sync.payloads import load_user
 from sunup.sync.transaction import begin_write
 from sunup.users.models import UserRow
@@ -63,12 +64,15 @@ def replace_password(
                 SessionRow.id.is_distinct_from(current_session_id),
             )
         )
-        # `hasPassword` may have changed. The notification also closes revoked sockets.
+        # `hasPassword` may have changed.
         transaction.record_private_change(EntityType.USER, user_id)
         if current_token and current_session_id:
             user = load_user(session, user_id, services.settings.inbox_domain)
-            return SessionResponse(token=current_token, user=user)
-        return create_session(services, session, user_id)
+            response = SessionResponse(token=current_token, user=user)
+        else:
+            response = create_session(services, session, user_id)
+    publish_revocation(services, user_id)
+    return response
 
 
 def find_session_id(services: Services, user_id: UUID, token: str) -> UUID | None:

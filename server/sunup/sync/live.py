@@ -12,7 +12,7 @@ from sunup.core.database import DATABASE_UNAVAILABLE_ERRORS
 from sunup.core.errors import UnauthorizedError
 from sunup.http.dependencies import ServicesDep
 from sunup.services import Services
-from sunup.sync.notifications import ChangeBroadcaster
+from sunup.sync.broadcaster import ChangeBroadcaster
 from sunup.sync.schemas import LiveAuthentication
 
 AUTHENTICATION_TIMEOUT_SEC = 10
@@ -37,16 +37,17 @@ async def serve_connection(websocket: WebSocket, services: Services) -> None:
     token = await receive_token(websocket)
     principal = await run_in_threadpool(authenticate_token, services, token)
     broadcaster: ChangeBroadcaster = websocket.app.state.broadcaster
-    with broadcaster.subscribe_user(principal.user_id) as wake_event:
+    with broadcaster.subscribe_user(principal.user_id) as subscriber:
         disconnect = asyncio.create_task(wait_for_disconnect(websocket))
-        disconnect.add_done_callback(lambda _: wake_event.set())
+        disconnect.add_done_callback(lambda _: subscriber.wake_event.set())
         try:
             while not disconnect.done():
                 await websocket.send_json({"type": "changed"})
-                await wake_event.wait()
-                wake_event.clear()
-                # The session may have been revoked since the last message.
-                await run_in_threadpool(authenticate_token, services, token)
+                await subscriber.wake_event.wait()
+                subscriber.wake_event.clear()
+                if subscriber.needs_authentication:
+                    subscriber.needs_authentication = False
+                    await run_in_threadpool(authenticate_token, services, token)
         finally:
             disconnect.cancel()
 

@@ -1,6 +1,11 @@
+"""FastAPI gives a synchronous dependency and a returned model a thread switch each.
+
+These routes take most requests, so they authenticate and serialise in the handler.
+"""
+
 from fastapi import APIRouter, Response
 
-from sunup.auth.dependencies import PrincipalDep
+from sunup.auth.dependencies import CredentialsDep, authenticate_request
 from sunup.devices.reports import store_device_report
 from sunup.http.dependencies import ServicesDep
 from sunup.sync.pull import read_changes
@@ -11,32 +16,32 @@ from sunup.sync.transaction import begin_write
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-@router.post("")
+@router.post("", response_model=PushResponse)
 def push_mutations(
-    body: PushRequest, principal: PrincipalDep, services: ServicesDep
-) -> PushResponse:
+    body: PushRequest, credentials: CredentialsDep, services: ServicesDep
+) -> Response:
     """Applies the mutations in order. A repeated mutation id gets its first result."""
+    principal = authenticate_request(services, credentials)
     with begin_write(services, principal.user_id) as transaction:
         transaction.events.actor_session_id = principal.session_id
         results = apply_mutations(transaction, body.mutations)
         if body.device_report is not None:
             store_device_report(transaction, principal, body.device_report)
-    return PushResponse(results=results)
+    return build_response(PushResponse(results=results).model_dump_json())
 
 
 @router.get("", response_model=PullResponse)
 def pull_changes(
-    principal: PrincipalDep, services: ServicesDep, since: str | None = None
+    credentials: CredentialsDep, services: ServicesDep, since: str | None = None
 ) -> Response:
     """Returns one page of changes after `since`, or 410 for an unusable cursor."""
+    user_id = authenticate_request(services, credentials).user_id
+    inbox_domain, now = services.settings.inbox_domain, services.clock.now()
     with services.database.open_read_session() as session:
-        page = read_changes(
-            session,
-            principal.user_id,
-            since,
-            services.settings.inbox_domain,
-            services.clock.now(),
-        )
+        return build_response(read_changes(session, user_id, since, inbox_domain, now))
+
+
+def build_response(json_text: str) -> Response:
     return Response(
-        page, media_type="application/json", headers={"Cache-Control": "no-store"}
+        json_text, media_type="application/json", headers={"Cache-Control": "no-store"}
     )

@@ -1,6 +1,6 @@
 import pytest
 
-from sunup.sync.notifications import get_channel_name
+from sunup.sync.notifications import Notification, get_channel_name
 from tests.support.assistant import Assistant
 from tests.support.waiting import wait_until
 
@@ -30,5 +30,6 @@ def test_edit_wakes_only_the_sockets_of_its_readers(
 
         owner.create_task(projectId=shared_project_id if is_shared else None)
 
-        user_ids = wait_until(subscription.get_message)["data"].decode().split()
-    assert [caller.id in user_ids for caller in callers] == expected_flags
+        message = wait_until(subscription.get_message)
+    user_ids = Notification.model_validate_json(message["data"]).user_ids
+    assert [caller.user_id in user_ids for caller in callers] == expected_flags

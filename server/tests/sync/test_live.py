@@ -52,9 +52,26 @@ def test_binary_first_message_closes_with_4401(websocket):
     assert read_close_code(websocket) == 4401
 
 
-def test_sign_out_closes_the_open_socket_with_4401(websocket, owner):
+@pytest.fixture
+def active_websocket(websocket, owner):
+    """Has been woken once, so only a revocation makes it check its session again."""
     subscribe_account(websocket, owner)
+    owner.create_task()
+    websocket.receive_json()
+    return websocket
 
-    owner.send_request("DELETE", "/auth/session")
 
-    assert read_close_code(websocket) == 4401
+@pytest.mark.parametrize("path", ["/auth/session", "/account"])
+def test_deleted_session_closes_with_4401(active_websocket, owner, path):
+    owner.send_request("DELETE", path)
+
+    assert read_close_code(active_websocket) == 4401
+
+
+def test_password_reset_closes_with_4401(active_websocket, client, mailbox, owner):
+    client.post("/auth/code", json={"email": owner.email})
+    body = {"email": owner.email, "code": mailbox.read_code(owner.email)}
+
+    client.put("/auth/password", json=body | {"password": "a new password"})
+
+    assert read_close_code(active_websocket) == 4401
