@@ -35,8 +35,8 @@ export type UiServices = {
   setColorScheme: (scheme: 'light' | 'dark' | null) => void;
   /** Reports each URL that arrives while the app is open. The address bar is handled by the navigator instead. */
   subscribeToLinks: (listener: (url: string) => void) => () => void;
-  /** Forgets the current screen's URL, so that the next sign-in starts at the Inbox. */
-  resetLocation: () => void;
+  /** Replaces the current screen's URL, so that the next sign-in opens `path` or, by default, the Inbox. */
+  resetLocation: (path?: string) => void;
   /** Reports `KeyboardEvent.key` outside text inputs and sheets. The listener returns whether it used the key. */
   subscribeToKeys: (listener: (key: string) => boolean) => () => void;
 };
