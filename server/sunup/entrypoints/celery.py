@@ -9,4 +9,5 @@ from sunup.settings import load_settings
 
 if __name__ == "__main__":
     configure_logging()
-    create_celery_app(create_services(load_settings())).start(sys.argv[1:])
+    celery = create_celery_app(create_services(load_settings()))
+    celery.start(["--quiet", *sys.argv[1:]])
