@@ -4,6 +4,7 @@ import type {
   Unsubscribe,
 } from '../../src/services/CoreServices';
 import { createCommonServices } from '../../src/services/createCommonServices';
+import { uses24HourClock } from './uses24HourClock';
 
 function subscribeToEvents(
   target: EventTarget,
@@ -28,9 +29,14 @@ function createTabCoordinator(): TabCoordinator {
 
 export function createCoreServices(apiUrl: string): CoreServices {
   const isForeground = () => document.visibilityState === 'visible';
+  const commonServices = createCommonServices();
   return {
-    ...createCommonServices(),
+    ...commonServices,
     apiUrl,
+    deviceLocale: {
+      ...commonServices.deviceLocale,
+      uses24HourClock: () => uses24HourClock(navigator.language),
+    },
     // Browsers have no keychain. The token is readable by scripts of this origin only.
     secureStorage: {
       getItem: async key => localStorage.getItem(key),
