@@ -7,19 +7,18 @@ export function resolveId(id: string, canonicalIds: CanonicalIds): string {
   return canonicalIds[id] ?? id;
 }
 
-/** Returns `mutation` with each alias replaced by its canonical id. */
+/**
+ * Returns `mutation` with each alias in its fields replaced by the canonical id. `targetId` is kept:
+ * the user renamed or deleted their duplicate, not the entity that it was merged into.
+ */
 export function resolveAliases<Mutation extends MutationInput>(
   mutation: Mutation,
   canonicalIds: CanonicalIds,
 ): Mutation {
-  // The user deleted their duplicate, not the entity that it was merged into.
-  if (mutation.type.endsWith('.delete')) {
+  if (mutation.type !== 'task.create' && mutation.type !== 'task.update') {
     return mutation;
   }
   const resolve = (id: string) => resolveId(id, canonicalIds);
-  if (mutation.type !== 'task.create' && mutation.type !== 'task.update') {
-    return { ...mutation, targetId: resolve(mutation.targetId) };
-  }
   const { projectId, tagIds } = mutation.fields;
   const fields = {
     ...mutation.fields,

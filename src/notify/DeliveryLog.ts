@@ -4,6 +4,7 @@ import type { PlannedNotification, ReminderAction } from './Scheduler';
 export interface QueuedAction {
   action: ReminderAction;
   taskId: string;
+  occurrenceKey: string;
   pressedAtMs: number;
 }
 

@@ -3,6 +3,7 @@ import type { AppThunk } from '../redux/store';
 import { completeTask, editTasks } from '../redux/thunks';
 import type { QueuedAction } from './DeliveryLog';
 import type { NotificationState } from './NotificationState';
+import { getOccurrenceKey } from './occurrenceKey';
 
 function getEdit({
   action,
@@ -19,10 +20,22 @@ function getEdit({
   }
 }
 
-/**
- * Applies the actions whose task is open. Returns those that must wait for a
- * sync: a push can alert for a task that this device has not pulled.
- */
+/** A push can alert for a task, or a version of it, that this device has not pulled. */
+function requiresSync(
+  { action, taskId, occurrenceKey, pressedAtMs }: QueuedAction,
+  state: NotificationState,
+): boolean {
+  if (state.lastSyncedAtMs >= pressedAtMs) {
+    return false;
+  }
+  const task = state.getOpenTask(taskId);
+  const storedKey =
+    task?.reminderAt && getOccurrenceKey(taskId, task.reminderAt);
+  // Only Tomorrow reads the task's date and reminder time.
+  return !task || (action === 'tomorrow' && storedKey !== occurrenceKey);
+}
+
+/** Applies the actions whose task is open. Returns those that must wait for a sync. */
 export function applyQueuedActions(
   actions: QueuedAction[],
   state: NotificationState,
@@ -30,10 +43,10 @@ export function applyQueuedActions(
   return dispatch => {
     const remainingActions = [];
     for (const action of actions) {
-      if (state.getOpenTask(action.taskId)) {
-        dispatch(getEdit(action));
-      } else if (state.lastSyncedAtMs < action.pressedAtMs) {
+      if (requiresSync(action, state)) {
         remainingActions.push(action);
+      } else if (state.getOpenTask(action.taskId)) {
+        dispatch(getEdit(action));
       }
     }
     return remainingActions;

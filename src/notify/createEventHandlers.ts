@@ -61,13 +61,14 @@ export function createEventHandlers(
     action,
     notification,
   }: NotificationResponse): Promise<void> {
-    const { notificationId, taskId } = notification;
+    const { notificationId, occurrenceKey, taskId } = notification;
     if (action === 'open') {
       await openNotification(notification);
     } else if (taskId !== null) {
       await manager.queueAction({
         action,
         taskId,
+        occurrenceKey,
         pressedAtMs: services.clock.now(),
       });
     }

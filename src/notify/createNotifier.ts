@@ -21,6 +21,7 @@ import { PushRegistrar } from './PushRegistrar';
 import { ReconcileLoop } from './ReconcileLoop';
 import { selectOpenTasks } from './reminderSelectors';
 import { ScheduleManager } from './ScheduleManager';
+import { startHandOffAlerts } from './startHandOffAlerts';
 
 /** A timezone change reaches the schedule through the user's `timezone` field. */
 const SCHEDULE_INPUT_SELECTORS = [
@@ -70,6 +71,9 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
     observeStore(store, selectDeviceId, registerDevice),
     subscribeToResume(services, refreshSchedule),
     subscribeToResume(services, () => registrar.retryUnlessReady()),
+    startHandOffAlerts(dependencies, status, alert =>
+      handlers.onPayload({ type: 'alert', ...alert }),
+    ),
     scheduler.subscribe(handlers),
     pushClient.subscribe({
       onPayload: handlers.onPayload,

@@ -15,15 +15,20 @@ export async function receiveAlert(
   const { services, state, system } = context;
   const { log, permissions, scheduledByKey, nowMs } = system;
   const canPresent = canNotify(permissions) || state.isForeground;
+  const localCopy = scheduledByKey.get(alert.occurrenceKey);
+  // The server uses the timezone that any of the user's devices wrote last.
+  const isEarlySummary =
+    localCopy?.kind === 'summary' && localCopy.fireAtMs > nowMs;
   if (
     !canPresent ||
+    isEarlySummary ||
     isDelivered(log, alert) ||
     isSuperseded(alert, state, system)
   ) {
     return log;
   }
 
-  if (scheduledByKey.has(alert.occurrenceKey)) {
+  if (localCopy) {
     await services.scheduler.cancelScheduled(alert.notificationId);
   }
   await presentNotification(context, alert);

@@ -42,6 +42,18 @@ describe('a queued action', () => {
     expect(services.actionQueue.actions).toEqual([]);
   });
 
+  it('stays queued until the first pull has finished', async () => {
+    const { services, signIn, enqueueText } = await startDevice({
+      isSignedIn: false,
+    });
+    services.network.setConnected(false);
+    await signIn();
+
+    await enqueueText('Buy milk #Family');
+
+    expect(services.actionQueue.actions).toHaveLength(1);
+  });
+
   it.each([
     [13, 1],
     [20_001, 2],

@@ -1,5 +1,10 @@
 import { observeStore } from '../redux/observeStore';
-import { selectDeviceId, selectSessionStatus } from '../redux/selectors';
+import {
+  selectDeviceId,
+  selectHasFinishedFirstPull,
+  selectSessionStatus,
+} from '../redux/selectors';
+import type { RootState } from '../redux/store';
 import { applyQueuedAction } from '../redux/thunks/applyQueuedAction';
 import type { ActionQueue, CaptureServices } from '../services/CaptureServices';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
@@ -7,13 +12,18 @@ import { Mutex } from '../services/Mutex';
 import type { CoreRuntime } from './CoreRuntime';
 import { subscribeToResume } from './subscribeToResume';
 
+/** Before the first pull, a project token would create a private duplicate of a shared project. */
+const selectCanApplyActions = (state: RootState) =>
+  selectSessionStatus(state) === 'signedIn' &&
+  selectHasFinishedFirstPull(state);
+
 /** An action leaves the queue only once its task is in storage, so a crash replays it. */
 async function drainQueue(
   actionQueue: ActionQueue,
   { store, waitUntilPersisted }: CoreRuntime,
 ): Promise<void> {
   for (const action of await actionQueue.listActions()) {
-    if (selectSessionStatus(store.getState()) !== 'signedIn') {
+    if (!selectCanApplyActions(store.getState())) {
       return;
     }
     const deviceId = selectDeviceId(store.getState());
@@ -44,7 +54,7 @@ export function startActionQueue(
 
   const subscriptions = [
     actionQueue.subscribe(requestDrain),
-    observeStore(runtime.store, selectSessionStatus, requestDrain),
+    observeStore(runtime.store, selectCanApplyActions, requestDrain),
     subscribeToResume(services, requestDrain),
   ];
   requestDrain();

@@ -109,3 +109,26 @@ it.each([
 
   expect(phone.openedPaths).toEqual([expectedPath]);
 });
+
+it('applies Tomorrow to the pushed version of a task, not the stored one', async () => {
+  const storedTask = {
+    ...task,
+    scheduledDate: '2027-01-15',
+    reminderAt: addMinutes(57 * 60),
+  };
+  const phone = await startPhone('ios', { tasks: [storedTask] });
+  phone.killApp();
+  phone.services.server.seedEntities({ tasks: [task] });
+  await phone.advanceTo(addMinutes(30));
+  await phone.receiveAlert(buildReminderAlert(task));
+  await phone.setConnected(false);
+
+  phone.scheduler.pressDisplayed(task.id, 'tomorrow');
+  await phone.launchApp();
+  await phone.setConnected(true);
+
+  expect(getServerTask(phone)).toMatchObject({
+    scheduledDate: '2027-01-14',
+    reminderAt: addMinutes(30 + 24 * 60),
+  });
+});

@@ -106,3 +106,15 @@ it.each([
     expect(phone.getAlertTimes()).toEqual([expectedTime]);
   },
 );
+
+it('keeps the local time when the summary is pushed early for another timezone', async () => {
+  const phone = await startPhoneInBerlin('2027-01-13T01:30:00Z', '07:30');
+
+  await phone.receivePayload({
+    type: 'alert',
+    ...phone.scheduler.scheduled.get('summary:2027-01-13'),
+  });
+  await phone.advanceTo('2027-01-13T12:00:00Z');
+
+  expect(phone.getAlertTimes()).toEqual(['2027-01-13T06:30:00.000Z']);
+});

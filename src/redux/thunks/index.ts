@@ -1,6 +1,7 @@
 export * from './createTask';
 export * from './mutationThunks';
 export * from './projectThunks';
+export * from './reportUnsavedText';
 export * from './sessionThunks';
 export * from './setAppearance';
 export * from './tagThunks';

@@ -4,6 +4,7 @@ import { startCoreRuntime } from '../../../test/startCoreRuntime';
 import { toLocalDate } from '../../domain/calendarDate';
 import {
   selectPendingMutations,
+  selectSyncProblems,
   selectTaskById,
   selectTodayTaskIds,
 } from '../selectors';
@@ -106,4 +107,14 @@ it('reorderTask puts Today in the given order', async () => {
   dispatch(reorderTask('c', ['a', 'c', 'b']));
 
   expect(selectTodayTaskIds(getState())).toEqual(['a', 'c', 'b']);
+});
+
+it('reports the text of an edit to a task that no longer exists', async () => {
+  const { dispatch, getState } = await startCoreRuntime();
+
+  dispatch(updateTask(task.id, { notes: 'Two coats' }));
+
+  expect(selectSyncProblems(getState())).toMatchObject([
+    { errorCode: 'notFound', text: 'Two coats' },
+  ]);
 });

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../domain/calendarDate';
-import type { MutationInput } from '../../domain/mutation';
+import { getTypedText, type MutationInput } from '../../domain/mutation';
 import { normalizeTaskText } from '../../domain/normalizeText';
 import {
   getHandOffFields,
@@ -16,6 +16,7 @@ import type { Task, TaskFields } from '../../services/generated';
 import { selectTaskById } from '../selectors';
 import type { AppThunk, RootState } from '../store';
 import { enqueueMutation, enqueueMutations, type Undo } from './mutationThunks';
+import { reportUnsavedText } from './reportUnsavedText';
 
 function findTasks(state: RootState, taskIds: readonly string[]): Task[] {
   return taskIds.flatMap(taskId => selectTaskById(state, taskId) ?? []);
@@ -53,13 +54,22 @@ export function updateTask(
   taskId: string,
   input: Pick<TaskFields, 'title' | 'notes' | 'tagIds'>,
 ): AppThunk<ValidationResult> {
-  return dispatch => {
+  return (dispatch, getState) => {
     const fields = normalizeTaskText(input);
     const errorCode = validateTaskText(fields);
     if (errorCode) {
       return { ok: false, errorCode };
     }
-    dispatch(editTasks([taskId], () => fields));
+    const update: MutationInput = {
+      type: 'task.update',
+      targetId: taskId,
+      fields,
+    };
+    if (selectTaskById(getState(), taskId)) {
+      dispatch(enqueueMutation(update));
+    } else {
+      dispatch(reportUnsavedText(getTypedText(update), 'notFound'));
+    }
     return { ok: true };
   };
 }
