@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from sunup.api import create_api
 from sunup.assistants.mcp_endpoint import serve_mcp
@@ -14,6 +15,9 @@ from sunup.settings import Settings
 from sunup.sync.broadcaster import ChangeBroadcaster
 
 CORS_MAX_AGE_SEC = 2 * 60 * 60
+GZIP_MIN_SIZE_BYTES = 4096
+# A page of tasks is repetitive enough for the fastest level.
+GZIP_LEVEL = 1
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -30,6 +34,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     add_error_handlers(app)
     # The middleware added last runs first.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, GZIP_MIN_SIZE_BYTES, GZIP_LEVEL)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -47,7 +47,8 @@ def add_unique_suffix(transaction: WriteTransaction, name: str) -> str:
 def apply_project_update(
     transaction: WriteTransaction, edit: Edit[ProjectFields]
 ) -> None:
-    project_id = resolve_alias(transaction, edit.target_id)
+    project_id = edit.target_id
+    reject_alias(transaction, project_id)
     project = get_owned_project(transaction.session, transaction.actor_id, project_id)
     if "name" in edit.fields:
         rename_entity(

@@ -4,8 +4,6 @@ from sunup.focus.models import FocusSessionRow
 from sunup.focus.schemas import FocusPhase, FocusState
 from sunup.push.payloads import ActivityContentState, ActivityPayload
 
-BLOCKS_PER_CYCLE = 4
-
 
 def build_activity_payload(
     focus_session: FocusSessionRow | None, now: datetime
@@ -32,8 +30,8 @@ def build_activity_payload(
 
 
 def get_block_number(focus_session: FocusSessionRow) -> int:
-    """Return the block's number in its cycle. A break has that of the last block."""
-    block_count = focus_session.completed_focus_count
-    if focus_session.phase is FocusPhase.FOCUS:
-        block_count += 1
-    return max(block_count - 1, 0) % BLOCKS_PER_CYCLE + 1
+    """Return the number of the block in progress, or else of the last completed one."""
+    is_focus = focus_session.phase is FocusPhase.FOCUS
+    if is_focus and focus_session.state is not FocusState.FINISHED:
+        return focus_session.completed_focus_count + 1
+    return max(1, focus_session.completed_focus_count)

@@ -35,6 +35,6 @@ def resolve_alias(transaction: WriteTransaction, entity_id: UUID) -> UUID:
 
 
 def reject_alias(transaction: WriteTransaction, entity_id: UUID) -> None:
-    """A device that knows only the alias has not seen what its delete would remove."""
+    """A device that knows only the alias has not seen the entity it would change."""
     if resolve_alias(transaction, entity_id) != entity_id:
-        raise ForbiddenError(f"id {entity_id} is an alias and cannot be deleted")
+        raise ForbiddenError(f"id {entity_id} is an alias and cannot be changed")

@@ -5,7 +5,16 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Row, Select, Text, bindparam, case, cast, literal_column, select
+from sqlalchemy import (
+    Integer,
+    Row,
+    Select,
+    Text,
+    bindparam,
+    case,
+    cast,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from sunup.core.database import get_connection
@@ -19,7 +28,7 @@ from sunup.sync.models import EntityType, SyncChangeRow, SyncCounterRow
 from sunup.tags.models import TagRow
 from sunup.tasks.models import TaskRow
 
-PAGE_SIZE = 2000
+MAX_PAGE_SIZE = 2000
 
 # Version, entity type, entity id, and the entity's JSON, which is NULL if the user
 # cannot read it.
@@ -35,7 +44,7 @@ def build_page_query() -> Select[int, EntityType, str, str | None]:
             SyncChangeRow.version > bindparam("version"),
         )
         .order_by(SyncChangeRow.version)
-        .limit(literal_column(str(PAGE_SIZE)))
+        .limit(bindparam("limit", type_=Integer, literal_execute=True))
         .subquery()
     )
     entity_id = page.c.entity_id
@@ -71,7 +80,12 @@ SELECT_COUNTER = select(SyncCounterRow.epoch, SyncCounterRow.version).where(
 
 
 def read_changes(
-    session: Session, user_id: UUID, since: str | None, inbox_domain: str, now: datetime
+    session: Session,
+    user_id: UUID,
+    since: str | None,
+    inbox_domain: str,
+    now: datetime,
+    limit: int = MAX_PAGE_SIZE,
 ) -> str:
     connection = get_connection(session)
     counter = connection.execute(SELECT_COUNTER, {"user_id": user_id}).one_or_none()
@@ -85,12 +99,13 @@ def read_changes(
         parameters = {
             "user_id": user_id,
             "version": cursor.version,
+            "limit": limit,
             "inbox_domain": inbox_domain,
         }
         changes = connection.execute(SELECT_PAGE, parameters).all()
     if changes:
         cursor = Cursor(latest.epoch, changes[-1].version)
-    has_more = len(changes) == PAGE_SIZE and cursor.version < latest.version
+    has_more = len(changes) == limit and cursor.version < latest.version
     return serialize_page(changes, cursor, has_more, now)
 
 

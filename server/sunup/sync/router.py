@@ -3,12 +3,14 @@
 These routes take most requests, so they authenticate and serialise in the handler.
 """
 
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
 
 from sunup.auth.dependencies import CredentialsDep, authenticate_request
 from sunup.devices.reports import store_device_report
 from sunup.http.dependencies import ServicesDep
-from sunup.sync.pull import read_changes
+from sunup.sync.pull import MAX_PAGE_SIZE, read_changes
 from sunup.sync.push import apply_mutations
 from sunup.sync.schemas import PullResponse, PushRequest, PushResponse
 from sunup.sync.transaction import begin_write
@@ -32,13 +34,17 @@ def push_mutations(
 
 @router.get("", response_model=PullResponse)
 def pull_changes(
-    credentials: CredentialsDep, services: ServicesDep, since: str | None = None
+    credentials: CredentialsDep,
+    services: ServicesDep,
+    since: str | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> Response:
-    """Returns one page of changes after `since`, or 410 for an unusable cursor."""
+    """Returns up to `limit` changes after `since`, or 410 for an unusable cursor."""
     user_id = authenticate_request(services, credentials).user_id
     inbox_domain, now = services.settings.inbox_domain, services.clock.now()
     with services.database.open_read_session() as session:
-        return build_response(read_changes(session, user_id, since, inbox_domain, now))
+        page = read_changes(session, user_id, since, inbox_domain, now, limit)
+    return build_response(page)
 
 
 def build_response(json_text: str) -> Response:

@@ -25,7 +25,8 @@ def apply_tag_create(transaction: WriteTransaction, edit: Edit[TagFields]) -> UU
 
 
 def apply_tag_update(transaction: WriteTransaction, edit: Edit[TagFields]) -> None:
-    tag_id = resolve_alias(transaction, edit.target_id)
+    tag_id = edit.target_id
+    reject_alias(transaction, tag_id)
     tag = get_visible_tag(transaction.session, transaction.actor_id, tag_id)
     if "name" in edit.fields:
         rename_entity(transaction.session, tag, edit.fields["name"], edit.updated_at)

@@ -78,11 +78,15 @@ def merge_task_edit(batch: TaskBatch, task: TaskRecord, edit: Edit[TaskFields]) 
         # Tags are stored per user, with their own timestamp.
         batch.set_tags(task.id, edit.fields["tag_ids"], edit.updated_at)
         del fields["tag_ids"]
+    fields.pop("closed_at", None)
     merge_fields(task, fields, edit.updated_at)
 
     if "status" in fields:
-        task.completed_at = edit.updated_at if task.status is TaskStatus.DONE else None
-        task.dropped_at = edit.updated_at if task.status is TaskStatus.DROPPED else None
+        closed_at = min(
+            edit.fields.get("closed_at") or edit.updated_at, edit.updated_at
+        )
+        task.completed_at = closed_at if task.status is TaskStatus.DONE else None
+        task.dropped_at = closed_at if task.status is TaskStatus.DROPPED else None
     if "assignee_id" in fields:
         task.assigned_by_id = batch.actor_id
     if not is_assigned_to_member(batch, task):

@@ -68,6 +68,8 @@ class TaskFields(TypedDict, total=False):
     project_id: UUID | None
     tag_ids: Annotated[list[UUID], Field(max_length=MAX_TAGS_PER_TASK)]
     status: TaskStatus
+    # With `status`, restores an earlier `completed_at` or `dropped_at` in an undo.
+    closed_at: Instant | None
     scheduled_date: CalendarDate | None
     reminder_at: Instant | None
     assignee_id: UUID | None

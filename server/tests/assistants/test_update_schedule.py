@@ -48,6 +48,30 @@ def test_only_the_given_fields_change(
     assert (task["scheduledDate"], task["reminderAt"]) == expected_schedule
 
 
+@pytest.mark.parametrize(
+    ("old_date", "reminder_at", "arguments", "expected_reminder_at"),
+    [
+        ("2027-03-05", REMINDER_AT, {}, "2027-03-08T08:00:00-10:00"),
+        ("2027-02-20", "2027-02-28T23:30:00-10:00", {}, "2027-03-08T23:30:00-10:00"),
+        ("2027-03-04", REMINDER_AT, {}, "2027-03-05T08:00:00-10:00"),
+        ("2027-03-05", REMINDER_AT, {"clearReminder": True}, None),
+    ],
+    ids=["on-old-date", "carried-over", "on-another-date", "cleared"],
+)
+def test_only_a_reminder_on_the_old_date_moves(
+    owner, assistant, old_date, reminder_at, arguments, expected_reminder_at
+):
+    task_id = owner.create_task(
+        status="scheduled", scheduledDate=old_date, reminderAt=reminder_at
+    )
+
+    result = assistant.call_tool(
+        "update_schedule", taskId=task_id, scheduledDate="2027-03-08", **arguments
+    )
+
+    assert result["reminderAt"] == expected_reminder_at
+
+
 def test_reminder_keeps_a_task_in_the_inbox(owner, assistant):
     result = assistant.call_tool(
         "update_schedule", taskId=owner.create_task(), reminderAt=REMINDER_AT

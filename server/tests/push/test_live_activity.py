@@ -1,7 +1,7 @@
 import pytest
 
 from sunup.focus.models import FocusSessionRow
-from sunup.focus.schemas import FocusPhase
+from sunup.focus.schemas import FocusPhase, FocusState
 from sunup.push.gateway import SendResult
 from sunup.push.live_activity import get_block_number
 from tests.support.fakes import START_TIME
@@ -97,3 +97,11 @@ def test_block_number_counts_within_the_cycle(phase, completed_count, expected_n
     focus_session = FocusSessionRow(phase=phase, completed_focus_count=completed_count)
 
     assert get_block_number(focus_session) == expected_number
+
+
+def test_finished_block_has_the_number_of_the_last_completed_one():
+    focus_session = FocusSessionRow(
+        phase=FocusPhase.FOCUS, state=FocusState.FINISHED, completed_focus_count=2
+    )
+
+    assert get_block_number(focus_session) == 2

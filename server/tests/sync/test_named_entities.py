@@ -65,17 +65,12 @@ def test_task_in_the_same_push_gets_the_canonical_ids(owner):
     assert (task["projectId"], task["tagIds"]) == (project_id, [tag_id])
 
 
-def test_rename_through_an_alias_renames_the_entity(owner, entity_type, alias_id):
-    owner.push_mutation(f"{entity_type}.update", alias_id, name="Bar")
+@pytest.mark.parametrize("action", ["update", "delete"])
+def test_change_through_an_alias_is_rejected(owner, entity_type, alias_id, action):
+    result = owner.push_mutation(f"{entity_type}.{action}", alias_id, name="Bar")
 
-    assert list_names(owner, entity_type) == ["Bar"]
-
-
-def test_delete_through_an_alias_is_rejected(owner, entity_type, alias_id):
-    assert (
-        get_outcome(owner.push_mutation(f"{entity_type}.delete", alias_id))
-        == "forbidden"
-    )
+    assert get_outcome(result) == "forbidden"
+    assert list_names(owner, entity_type) == ["Café"]
 
 
 def test_rename_to_a_taken_name_is_rejected(owner, entity_type, entity_id):

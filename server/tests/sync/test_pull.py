@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from sunup.sync.change_log import replace_epochs
-from sunup.sync.pull import PAGE_SIZE
+from sunup.sync.pull import MAX_PAGE_SIZE
 from sunup.sync.schemas import PullResponse
 from tests.support.factories import add_member
 from tests.support.results import get_error
@@ -11,8 +11,8 @@ from tests.support.results import get_error
 CURSOR_EXPIRED = (410, "cursorExpired")
 
 
-def request_changes(account, since):
-    return account.send_request("GET", "/sync", params={"since": since})
+def request_changes(account, since, **parameters):
+    return account.send_request("GET", "/sync", params={"since": since, **parameters})
 
 
 def list_task_ids(page):
@@ -75,7 +75,7 @@ def test_entity_edited_twice_is_returned_once(owner):
 
 
 def test_pages_return_every_change_once(owner):
-    for _ in range(PAGE_SIZE // 500):
+    for _ in range(MAX_PAGE_SIZE // 500):
         owner.push_mutations(
             *(owner.build_mutation("task.create", title="A") for _ in range(500))
         )
@@ -85,7 +85,29 @@ def test_pages_return_every_change_once(owner):
 
     task_ids = list_task_ids(first_page) + list_task_ids(second_page)
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
-    assert len(task_ids) == len(set(task_ids)) == PAGE_SIZE
+    assert len(task_ids) == len(set(task_ids)) == MAX_PAGE_SIZE
+
+
+def test_limit_sets_the_page_size(owner):
+    cursor = owner.get_cursor()
+    task_ids = [owner.create_task() for _ in range(3)]
+
+    first_page = request_changes(owner, cursor, limit=2).json()
+    second_page = request_changes(owner, first_page["cursor"], limit=2).json()
+
+    assert (list_task_ids(first_page), first_page["hasMore"]) == (task_ids[:2], True)
+    assert (list_task_ids(second_page), second_page["hasMore"]) == (task_ids[2:], False)
+
+
+@pytest.mark.parametrize("limit", [0, 2001])
+def test_limit_out_of_range_is_refused(owner, limit):
+    assert get_error(request_changes(owner, "", limit=limit)) == (422, "invalidRequest")
+
+
+def test_large_page_is_compressed(owner):
+    owner.create_task(notes="x" * 5000)
+
+    assert request_changes(owner, "").headers["Content-Encoding"] == "gzip"
 
 
 def test_member_receives_nothing_private(owner, member, shared_project_id):

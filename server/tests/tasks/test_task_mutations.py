@@ -150,6 +150,37 @@ def test_status_sets_its_timestamp(
     assert task["droppedAt"] == expected_dropped_at
 
 
+@pytest.mark.parametrize(
+    ("status", "name"), [("done", "completedAt"), ("dropped", "droppedAt")]
+)
+@pytest.mark.parametrize(
+    ("closed_at", "expected_instant"),
+    [
+        ("2027-02-01T10:00:00.000Z", "2027-02-01T10:00:00.000Z"),
+        ("2027-04-01T10:00:00.000Z", "2027-03-01T09:00:00.000Z"),
+    ],
+)
+def test_closed_at_can_only_backdate_a_status(
+    owner, status, name, closed_at, expected_instant
+):
+    task_id = owner.create_task()
+
+    owner.update_task(task_id, status=status, closedAt=closed_at)
+
+    assert owner.find_task(task_id)[name] == expected_instant
+
+
+def test_closed_at_is_ignored_when_its_status_loses(owner):
+    task_id = owner.create_task(status="done")
+    expected_task = owner.find_task(task_id)
+
+    owner.update_task(
+        task_id, updated_at=EARLIER, status="done", closedAt="2027-02-01T10:00:00Z"
+    )
+
+    assert owner.find_task(task_id) == expected_task
+
+
 def test_past_reminder_from_an_offline_queue_is_stored_in_utc(owner):
     task_id = owner.create_task(reminderAt="2027-02-01T10:30:00+01:00")
 

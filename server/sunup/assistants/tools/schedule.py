@@ -7,7 +7,8 @@ from pydantic import BeforeValidator, Field, WithJsonSchema
 
 from sunup.assistants.tools.caller import Caller
 from sunup.core.errors import InvalidRequestError
-from sunup.core.schemas import CalendarDate, normalize_instant
+from sunup.core.schemas import MAX_INSTANT, CalendarDate, normalize_instant
+from sunup.tasks.models import TaskRow
 from sunup.tasks.schemas import TaskFields, TaskStatus
 
 RelativeDay = Literal["today", "tomorrow", "someday"]
@@ -77,3 +78,18 @@ def resolve_reminder(reminder_at: datetime, caller: Caller) -> datetime:
         return normalize_instant(reminder_at)
     except ValueError as error:
         raise InvalidRequestError(f"reminderAt: {error}") from error
+
+
+def move_reminder(
+    task: TaskRow, new_date: date | None, caller: Caller
+) -> datetime | None:
+    """Return the reminder at its wall-clock time on `new_date`, or None if it stays."""
+    if task.reminder_at is None or task.scheduled_date is None or new_date is None:
+        return None
+    reminder = task.reminder_at.astimezone(caller.timezone)
+    # A carried-over task is also on today.
+    old_dates = {task.scheduled_date, max(task.scheduled_date, caller.today)}
+    if reminder.date() not in old_dates or reminder.date() == new_date:
+        return None
+    moved_at = datetime.combine(new_date, reminder.time(), caller.timezone)
+    return normalize_instant(moved_at) if caller.now < moved_at <= MAX_INSTANT else None

@@ -12,6 +12,7 @@ from sunup.assistants.tools.schedule import (
     ReminderParameter,
     ScheduledDateParameter,
     build_schedule_fields,
+    move_reminder,
 )
 from sunup.core.errors import InvalidRequestError, NotFoundError
 from sunup.services import Services
@@ -43,9 +44,14 @@ def update_schedule(
 ) -> UpdateScheduleResult:
     fields = build_update_fields(caller, arguments)
     with begin_write(services, caller.user_id) as transaction:
-        if get_open_status(transaction, arguments.task_id) is TaskStatus.SCHEDULED:
+        stored_task = get_open_task(transaction, arguments.task_id)
+        if stored_task.status is TaskStatus.SCHEDULED:
             # Setting the status again would override a completion made offline.
             fields.pop("status", None)
+        if reminder_at := move_reminder(
+            stored_task, fields.get("scheduled_date"), caller
+        ):
+            fields.setdefault("reminder_at", reminder_at)
         task = update_task(transaction, arguments.task_id, fields)
     return UpdateScheduleResult(
         today=caller.today,
@@ -74,25 +80,26 @@ def build_update_fields(
     return fields
 
 
-def get_open_status(transaction: WriteTransaction, task_id: UUID) -> TaskStatus:
-    status = transaction.session.scalar(
-        select(TaskRow.status).where(
+def get_open_task(transaction: WriteTransaction, task_id: UUID) -> TaskRow:
+    task = transaction.session.scalar(
+        select(TaskRow).where(
             TaskRow.id == task_id, is_task_visible(transaction.actor_id)
         )
     )
-    if status is None:
+    if task is None:
         raise NotFoundError(f"taskId: task {task_id} not found")
-    if status not in OPEN_STATUSES:
-        raise InvalidRequestError(f"taskId: task {task_id} is {status}, not open")
-    return status
+    if task.status not in OPEN_STATUSES:
+        raise InvalidRequestError(f"taskId: task {task_id} is {task.status}, not open")
+    return task
 
 
 UPDATE_SCHEDULE_TOOL = ToolDefinition(
     name="update_schedule",
     title="Change a task's day or reminder",
     description="Set the day or the reminder of an open task. Setting scheduledDate "
-    "moves a task out of the Inbox. What you omit stays unchanged, so a reminder does "
-    "not move with the day. This tool cannot edit, complete or delete a task.",
+    "moves a task out of the Inbox, and moves a reminder on the old day to the same "
+    "time on the new day. Anything else that you omit stays unchanged. This tool "
+    "cannot edit, complete or delete a task.",
     scope=AssistantScope.SCHEDULE,
     annotations=ToolAnnotations(idempotent_hint=True, open_world_hint=False),
     arguments_model=UpdateScheduleArguments,
