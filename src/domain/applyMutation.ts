@@ -24,14 +24,15 @@ function setFields<Entity extends { updatedAt: string }>(
 /** Sets `fields` and the fields that the server derives from them. */
 function setTaskFields(
   task: Task,
-  fields: TaskFields,
+  { closedAt, ...fields }: TaskFields,
   updatedAt: string,
   actorId: string,
 ): Task {
   const updatedTask = setFields(task, fields, updatedAt);
   if (fields.status !== undefined) {
-    updatedTask.completedAt = fields.status === 'done' ? updatedAt : null;
-    updatedTask.droppedAt = fields.status === 'dropped' ? updatedAt : null;
+    const statusSetAt = closedAt ?? updatedAt;
+    updatedTask.completedAt = fields.status === 'done' ? statusSetAt : null;
+    updatedTask.droppedAt = fields.status === 'dropped' ? statusSetAt : null;
   }
   if (fields.assigneeId !== undefined) {
     updatedTask.assignedById = fields.assigneeId === null ? null : actorId;

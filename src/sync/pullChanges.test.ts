@@ -107,3 +107,14 @@ describe('when the cursor has expired', () => {
     expect(listVisibleTitles(device)).toEqual(['a', 'b', 'c']);
   });
 });
+
+it('finishes the first pull on a link too slow for a full page', async () => {
+  const services = createFakeCoreServices();
+  services.network.beforeRequest = ({ method, query }) =>
+    method === 'GET' && !query.limit && loseMessage();
+  const device = await startCoreRuntime({ tasks }, services);
+
+  await device.runtime.syncNow();
+
+  expect(listVisibleTitles(device)).toEqual(['a', 'b', 'c']);
+});

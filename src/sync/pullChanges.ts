@@ -4,22 +4,30 @@ import {
   EMPTY_COLLECTIONS,
 } from '../domain/confirmedState';
 import { estimateClockOffset } from '../domain/estimateClockOffset';
-import { selectConfirmedState } from '../redux/selectors';
+import { selectConfirmedState, selectIsOffline } from '../redux/selectors';
 import { confirmedStateReplaced } from '../redux/slices/entitiesSlice';
 import { getErrorCode } from '../services/api/ApiError';
 import { fetchChanges } from '../services/api/syncApi';
 import type { SyncContext } from './SyncContext';
 
+/** A full page can exceed the request timeout on a slow link, so a retry asks for small pages. */
+const RETRY_PAGE_SIZE = 200;
+
 /** Applies every page after the cursor of `initialState`. `onPartialState` follows each page but the last. */
 async function fetchAllPages(
-  { services: { clock }, apiClient, signal }: SyncContext,
+  { services: { clock }, apiClient, store, signal }: SyncContext,
   initialState: ConfirmedState,
   onPartialState?: (state: ConfirmedState) => Promise<unknown>,
 ): Promise<ConfirmedState> {
+  const limit = selectIsOffline(store.getState()) ? RETRY_PAGE_SIZE : undefined;
   let state = initialState;
   while (true) {
     const requestTimeMs = clock.now();
-    const page = await fetchChanges(apiClient, state.cursor, signal);
+    const page = await fetchChanges(
+      apiClient,
+      { cursor: state.cursor, limit },
+      signal,
+    );
     const clockOffsetMs = estimateClockOffset(state.clockOffsetMs, {
       serverTimeMs: Date.parse(page.serverTime),
       requestTimeMs,

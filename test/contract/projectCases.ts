@@ -80,6 +80,19 @@ export const projectCases: ContractCases = {
     assert.equal(results[1]?.status, 'rejected');
   },
 
+  'a rename through an alias keeps the name of the canonical project':
+    async target => {
+      const { account } = await createAccountWithProject(target);
+      const alias = buildMutation('project.create', { name: 'home' });
+
+      await account.push(
+        alias,
+        buildMutation('project.update', { name: 'Garden' }, alias.targetId),
+      );
+
+      assert.equal((await account.pull()).projects[0]?.name, 'Home');
+    },
+
   'renaming to the name of another project is rejected': async target => {
     const { account, projectId } = await createAccountWithProject(target);
     await account.push(buildMutation('project.create', { name: 'Work' }));

@@ -13,6 +13,7 @@ import {
   completeTask,
   dropTask,
   handOffTask,
+  reopenTask,
   reorderTask,
   scheduleTask,
   setTaskProject,
@@ -117,4 +118,15 @@ it('reports the text of an edit to a task that no longer exists', async () => {
   expect(selectSyncProblems(getState())).toMatchObject([
     { errorCode: 'notFound', text: 'Two coats' },
   ]);
+});
+
+it('restores the completion time when a reopen is undone', async () => {
+  const doneTask = buildTask({ status: 'done' });
+  const { dispatch, getState } = await startCoreRuntime({ tasks: [doneTask] });
+
+  dispatch(applyUndo(dispatch(reopenTask(doneTask.id))));
+
+  expect(selectTaskById(getState(), doneTask.id)?.completedAt).toBe(
+    doneTask.completedAt,
+  );
 });

@@ -23,9 +23,11 @@ function findTasks(state: RootState, taskIds: readonly string[]): Task[] {
 }
 
 function getCurrentValues(task: Task, fields: TaskFields): TaskFields {
-  return Object.fromEntries(
+  const values = Object.fromEntries(
     Object.entries(task).filter(([name]) => name in fields),
   );
+  const closedAt = task.completedAt ?? task.droppedAt;
+  return 'status' in fields && closedAt ? { ...values, closedAt } : values;
 }
 
 function buildUpdate(task: Task, fields: TaskFields): MutationInput {

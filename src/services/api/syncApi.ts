@@ -15,11 +15,11 @@ export async function postMutations(
 /** Fetches one page of the changes after `cursor`, or from the beginning if it is null. */
 export async function fetchChanges(
   client: ApiClient,
-  cursor: string | null,
+  { cursor, limit }: { cursor: string | null; limit?: number },
   signal: AbortSignal,
 ): Promise<PullResponse> {
   const response = await client.get<PullResponse>('/sync', {
-    params: cursor === null ? {} : { since: cursor },
+    params: { since: cursor ?? undefined, limit },
     signal,
   });
   return response.data;
