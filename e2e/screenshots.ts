@@ -4,7 +4,12 @@ import { PHONE_VIEWPORT, WIDE_VIEWPORT } from './support/environment';
 import { waitForStablePage } from './support/waitForStablePage';
 
 const LOCALES = (process.env.LOCALES ?? 'en-GB,de-DE,ja-JP').split(',');
-const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 640 }, WIDE_VIEWPORT];
+const WIDTHS = (process.env.WIDTHS ?? '390,320,1280').split(',').map(Number);
+const VIEWPORTS = [
+  PHONE_VIEWPORT,
+  { width: 320, height: 640 },
+  WIDE_VIEWPORT,
+].filter(({ width }) => WIDTHS.includes(width));
 
 test.describe.configure({ mode: 'parallel' });
 

@@ -1,4 +1,3 @@
-import { accountScenes } from './accountScenes';
 import { boardScenes } from './boardScenes';
 import { captureScenes } from './captureScenes';
 import { focusScenes } from './focusScenes';
@@ -7,16 +6,25 @@ import { projectScenes } from './projectScenes';
 import { reminderScenes } from './reminderScenes';
 import { reviewScenes } from './reviewScenes';
 import type { Scenes } from './Scene';
+import { settingsScenes } from './settingsScenes';
+import { sharingScenes } from './sharingScenes';
+import { signInScenes } from './signInScenes';
 import { syncScenes } from './syncScenes';
+import { taskDetailScenes } from './taskDetailScenes';
+import { todayScenes } from './todayScenes';
 
 export const scenes: Scenes = {
   ...captureScenes,
   ...reviewScenes,
+  ...todayScenes,
+  ...taskDetailScenes,
   ...reminderScenes,
   ...boardScenes,
   ...focusScenes,
   ...projectScenes,
-  ...accountScenes,
+  ...signInScenes,
+  ...settingsScenes,
+  ...sharingScenes,
   ...navigationScenes,
   ...syncScenes,
 };

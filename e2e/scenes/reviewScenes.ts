@@ -2,8 +2,6 @@ import { openApp } from '../support/openApp';
 import { startDrag } from '../support/startDrag';
 import { TestAccount } from '../support/TestAccount';
 import { LONG_TITLE, type SceneContext, type Scenes } from './Scene';
-import { taskDetailScenes } from './taskDetailScenes';
-import { todayScenes } from './todayScenes';
 
 /** Opens the review of the demo Inbox and presses one shortcut for each card that it skips. */
 async function openReview({ page, robin, t }: SceneContext, shortcuts = '') {
@@ -13,8 +11,6 @@ async function openReview({ page, robin, t }: SceneContext, shortcuts = '') {
 }
 
 export const reviewScenes: Scenes = {
-  ...todayScenes,
-  ...taskDetailScenes,
   'review-card': context => openReview(context, 'ttt'),
   'review-swiping': async context => {
     await openReview(context);

@@ -15,15 +15,10 @@ async function openTask(
   return titleInput;
 }
 
-async function openSheet(
-  context: SceneContext,
-  control: 'when' | 'project' | 'tags' | 'delete',
-) {
-  const { page, t } = context;
+async function openSheet(context: SceneContext, buttonName: string) {
+  const { page } = context;
   await openTask(context);
-  await page
-    .getByRole('button', { name: t(`review.detail.${control}`) })
-    .click();
+  await page.getByRole('button', { name: buttonName }).click();
   await page.getByRole('dialog').waitFor();
 }
 
@@ -36,13 +31,16 @@ export const taskDetailScenes: Scenes = {
     await openApp(page, robin, `/today?taskId=${task?.id}`);
     await page.getByRole('checkbox', { name: 'Call plumber' }).waitFor();
   },
-  'task-detail-when': context => openSheet(context, 'when'),
-  'task-detail-project': context => openSheet(context, 'project'),
+  'task-detail-when': context =>
+    openSheet(context, context.t('review.detail.when')),
+  'task-detail-project': context =>
+    openSheet(context, context.t('common.project')),
   'task-detail-tags': async context => {
-    await openSheet(context, 'tags');
+    await openSheet(context, context.t('common.tags'));
     await context.page.getByRole('dialog').getByRole('textbox').fill('n');
   },
-  'task-detail-delete': context => openSheet(context, 'delete'),
+  'task-detail-delete': context =>
+    openSheet(context, context.t('review.detail.delete')),
   'task-detail-done': async context => {
     await openTask(context, 'Water the plants');
   },
