@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { sizes, useTheme, type ColorName } from '../../theme';
 
@@ -11,7 +11,7 @@ type Props = {
 };
 
 /** A decorative glyph: the surrounding control provides the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'onSurface',
   size = sizes.icon,
@@ -24,4 +24,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

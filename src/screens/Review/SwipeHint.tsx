@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -35,7 +35,10 @@ const HINTS = {
 type Props = { choice: keyof typeof HINTS; dragX: SharedValue<number> };
 
 /** Names the choice that releasing the card would make. */
-export function SwipeHint({ choice, dragX }: Props): ReactNode {
+export const SwipeHint = memo(function SwipeHint({
+  choice,
+  dragX,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -63,4 +66,4 @@ export function SwipeHint({ choice, dragX }: Props): ReactNode {
       </View>
     </Animated.View>
   );
-}
+});
