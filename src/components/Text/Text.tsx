@@ -29,6 +29,7 @@ export function Text({
 
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         font,
