@@ -17,7 +17,8 @@ export function DraftError({ taskId, field }: Props): ReactNode {
   const styles = useStyles();
   const { draft, setDraft } = useTaskTextDraft(taskId, field);
   const errorCode =
-    draft !== null && validateTaskText(normalizeTaskText({ [field]: draft }));
+    draft !== null &&
+    validateTaskText(normalizeTaskText({ [field]: draft.text }));
 
   if (!errorCode) {
     return null;

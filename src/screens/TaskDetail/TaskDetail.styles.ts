@@ -14,13 +14,15 @@ export const useStyles = createStyles(({ colors }) => ({
   notes: { minHeight: sizes.touchTarget, color: colors.onSurfaceVariant },
   error: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.field,
     backgroundColor: colors.errorContainer,
   },
-  errorText: { flex: 1 },
+  errorText: { flexBasis: '55%', flexGrow: 1, paddingVertical: spacing.xs },
   source: { alignItems: 'center' },
 }));

@@ -3,19 +3,19 @@ import { useRuntime } from '../../hooks/useRuntime';
 
 export type TaskTextFieldName = 'title' | 'notes';
 
+/** `baseText` is the field's saved text at the time of the edit. */
+type Draft = { text: string; baseText: string };
+
 type TaskTextDraft = {
   /** Null when the field has no unsaved text. */
-  draft: string | null;
+  draft: Draft | null;
   /** Also sees a change that has not been rendered yet. */
-  readDraft: () => string | null;
-  setDraft: (text: string | null) => void;
+  readDraft: () => Draft | null;
+  setDraft: (draft: Draft | null) => void;
 };
 
-/** The draft store reads '' as no draft, so the prefix marks a field that the user has cleared. */
-const DRAFT_PREFIX = '=';
-
-const decodeDraft = (storedText: string) =>
-  storedText === '' ? null : storedText.slice(DRAFT_PREFIX.length);
+const parseDraft = (json: string): Draft | null =>
+  json === '' ? null : JSON.parse(json);
 
 /** The unsaved text of a task's title or notes. It survives an app restart. */
 export function useTaskTextDraft(
@@ -24,11 +24,11 @@ export function useTaskTextDraft(
 ): TaskTextDraft {
   const { drafts } = useRuntime();
   const draftKey = `task:${taskId}:${field}`;
-  const [storedText, setStoredText] = useDraft(draftKey);
+  const [json, setJson] = useDraft(draftKey);
 
   return {
-    draft: decodeDraft(storedText),
-    readDraft: () => decodeDraft(drafts.getText(draftKey)),
-    setDraft: text => setStoredText(text === null ? '' : DRAFT_PREFIX + text),
+    draft: parseDraft(json),
+    readDraft: () => parseDraft(drafts.getText(draftKey)),
+    setDraft: draft => setJson(draft ? JSON.stringify(draft) : ''),
   };
 }

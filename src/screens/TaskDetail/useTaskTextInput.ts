@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useSaveOnExit } from '../../hooks/useSaveOnExit';
-import { updateTask } from '../../redux/thunks';
+import { reportUnsavedText, updateTask } from '../../redux/thunks';
 import type { Task } from '../../services/generated';
 import { useTaskTextDraft, type TaskTextFieldName } from './useTaskTextDraft';
 
@@ -22,9 +22,9 @@ export function useTaskTextInput(
   const savedText = task[field] ?? '';
 
   const saveDraft = () => {
-    const text = readDraft();
+    const text = readDraft()?.text;
     if (
-      text !== null &&
+      text !== undefined &&
       (text === savedText ||
         dispatch(updateTask(task.id, { [field]: text })).ok)
     ) {
@@ -32,13 +32,21 @@ export function useTaskTextInput(
     }
   };
 
-  const saveRecoveredDraft = useEffectEvent(saveDraft);
-  useEffect(() => saveRecoveredDraft(), []);
+  // A draft from an earlier visit must not overwrite what another device has saved since.
+  const recoverDraft = useEffectEvent(() => {
+    if (draft && draft.baseText !== savedText && draft.text !== savedText) {
+      dispatch(reportUnsavedText(draft.text, 'editConflict'));
+      setDraft(null);
+    } else {
+      saveDraft();
+    }
+  });
+  useEffect(() => recoverDraft(), []);
   useSaveOnExit(saveDraft);
 
   return {
-    value: draft ?? savedText,
-    onChangeText: setDraft,
+    value: draft?.text ?? savedText,
+    onChangeText: text => setDraft({ text, baseText: savedText }),
     onBlur: saveDraft,
   };
 }
