@@ -8,6 +8,7 @@ import { createTask, type CreateTaskInput } from '../redux/thunks/createTask';
 import { getErrorMessageKey } from '../services/api/getErrorMessageKey';
 import { useAppDispatch } from './useAppDispatch';
 import { useAppSelector } from './useAppSelector';
+import { useCurrentTime } from './useCurrentTime';
 import { useNotificationPrompt } from './useNotificationPrompt';
 import { useServices } from './useServices';
 
@@ -40,22 +41,27 @@ export function useCapture(text: string, dismissedPhrase: string): Capture {
   }
 
   const parseText = useCallback(
-    () =>
+    (nowMs: number) =>
       parseCapture(text, {
         knownNames,
         reminderContext: {
-          now: new Date(clock.now()),
+          now: new Date(nowMs),
           languageTag: getDeviceLanguageTag(deviceLocale),
           dismissedPhrase,
         },
       }),
-    [text, knownNames, dismissedPhrase, clock, deviceLocale],
+    [text, knownNames, dismissedPhrase, deviceLocale],
   );
-  const parsedCapture = useMemo(() => parseText(), [parseText]);
+  // The chip follows the clock, so that it shows the reminder that a save would set.
+  const currentTimeMs = useCurrentTime();
+  const parsedCapture = useMemo(
+    () => parseText(currentTimeMs),
+    [parseText, currentTimeMs],
+  );
 
   const saveCapture: Capture['saveCapture'] = fields => {
-    // Parsed again, so that "in 20 minutes" counts from the save and not from the last keystroke.
-    const capture = parseText();
+    // `currentTimeMs` is up to a minute old, and "in 1 minute" counts from the save.
+    const capture = parseText(clock.now());
     const result = dispatch(createTask({ ...fields, ...capture }));
     if (!result.ok) {
       const message =

@@ -160,3 +160,17 @@ describe('the Inbox capture bar', () => {
     expect(focusMock).toHaveBeenCalledTimes(2);
   });
 });
+
+it('updates the reminder chip of a draft as time passes', async () => {
+  const { services } = await renderApp();
+  await fireEvent.changeText(
+    screen.getByLabelText('New task'),
+    'Tea in 20 minutes',
+  );
+
+  await actAndFlush(() => services.clock.advanceBy(60_000));
+
+  expect(
+    screen.getByRole('button', { name: /^Remove reminder Today 9:21/ }),
+  ).toBeOnTheScreen();
+});
