@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/formActions';
 import {
   actAndFlush,
   advanceTimers,
@@ -24,11 +24,6 @@ async function renderRejections() {
   await actAndFlush(() => app.dispatch(rejectionsAdded(rejections)));
   await advanceTimers();
   return app;
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
 }
 
 it('shows the cause and the text of a rejected edit', async () => {
@@ -83,4 +78,12 @@ it('hides but keeps the problems on Close', async () => {
 
   expect(screen.queryByText('Two litres, matte')).toBeNull();
   expect(selectSyncProblems(getState())).toEqual(rejections);
+});
+
+it('confirms a copy in its button', async () => {
+  await renderRejections();
+
+  await pressButton(/^Copy/);
+
+  expect(screen.getByRole('button', { name: 'Copied' })).toBeOnTheScreen();
 });

@@ -1,10 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useCopyText } from '../../hooks/useCopyText';
 import { selectSyncProblems } from '../../redux/selectors';
 import {
   problemsRemoved,
@@ -12,6 +10,7 @@ import {
 } from '../../redux/slices/syncSlice';
 import { Button } from '../Button/Button';
 import { Sheet } from '../Sheet/Sheet';
+import { CopyTextButton } from './CopyTextButton';
 import { SyncProblemGroup } from './SyncProblemGroup';
 
 function joinTexts(problems: SyncProblem[]): string {
@@ -23,7 +22,6 @@ function joinTexts(problems: SyncProblem[]): string {
 export function SyncProblemSheet(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const copyText = useCopyText();
   const problems = useAppSelector(selectSyncProblems);
   // Closing only hides the sheet, so an accidental tap on the backdrop discards no text.
   const [hiddenIds, setHiddenIds] = useState<ReadonlySet<string>>(new Set());
@@ -39,13 +37,7 @@ export function SyncProblemSheet(): ReactNode {
       onClose={() => setHiddenIds(new Set(problemIds))}
       footer={
         <>
-          {allText !== '' && (
-            <Button
-              label={t('errors.syncProblemCopy')}
-              icon={Copy}
-              onPress={() => copyText(allText)}
-            />
-          )}
+          {allText !== '' && <CopyTextButton key={allText} text={allText} />}
           <Button
             label={t('common.dismiss')}
             variant="secondary"
