@@ -20,6 +20,8 @@ for (const locale of LOCALES) {
     for (const [name, openScene] of Object.entries(scenes)) {
       test(name, async ({ page, sceneContext }) => {
         await openScene(sceneContext);
+        // A click leaves the mouse over a control, which would show its hover state.
+        await page.mouse.move(0, 0);
         for (const viewport of VIEWPORTS) {
           await page.setViewportSize(viewport);
           for (const colorScheme of ['light', 'dark'] as const) {

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { toCalendarDate } from '../src/domain/calendarDate';
+import { clickButton } from './support/clickButton';
+import { WIDE_VIEWPORT } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { startDrag, swipeElement, type PointerType } from './support/startDrag';
@@ -30,13 +32,15 @@ async function openToday(page: Page, account: TestAccount, titles: string[]) {
   await openApp(page, account, '/today');
 }
 
-/** Holds the pointer on a row until the row has grown, which shows that it is lifted. */
+/** A finger waits until the row has grown, which shows that it is lifted. A mouse need not wait. */
 async function liftRow(page: Page, title: string, pointerType: PointerType) {
   const row = getRow(page, title);
   const getWidth = async () => (await row.boundingBox())!.width;
   const restingWidth = await getWidth();
   const drag = await startDrag(row, pointerType);
-  await expect.poll(getWidth).toBeGreaterThan(restingWidth);
+  if (pointerType === 'touch') {
+    await expect.poll(getWidth).toBeGreaterThan(restingWidth);
+  }
   return drag;
 }
 
@@ -173,4 +177,34 @@ test('notes typed in Task detail survive a reload', async ({
   await expect
     .poll(() => account.findTask('Call plumber'))
     .toMatchObject({ notes: 'The tap drips' });
+});
+
+test.describe('on a desktop', () => {
+  test.use({ viewport: WIDE_VIEWPORT, hasTouch: false });
+
+  test('a hovered row offers its swipe actions', async ({ page, account }) => {
+    await openToday(page, account, TITLES);
+    await getRow(page, 'Buy paint').hover();
+
+    await clickButton(page, 'Reschedule');
+
+    await expect(page.getByRole('dialog', { name: 'When?' })).toBeVisible();
+  });
+
+  test('a closed sheet returns focus to the row action that opened it', async ({
+    page,
+    account,
+  }) => {
+    await openToday(page, account, TITLES);
+    await page.getByRole('checkbox', { name: 'Buy paint' }).press('Tab');
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+    await page.getByRole('dialog').waitFor();
+
+    await page.keyboard.press('Escape');
+
+    await expect(
+      page.getByRole('button', { name: 'Reschedule' }),
+    ).toBeFocused();
+  });
 });

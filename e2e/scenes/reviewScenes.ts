@@ -15,7 +15,7 @@ export const reviewScenes: Scenes = {
   'review-swiping': async context => {
     await openReview(context);
     const title = context.page.getByRole('heading', { level: 2 });
-    await (await startDrag(title, 'mouse')).moveBy(120, 0);
+    await (await startDrag(title, 'touch')).moveBy(120, 0);
   },
   'review-later': async context => {
     await openReview(context, 'tttl');

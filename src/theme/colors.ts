@@ -22,6 +22,7 @@ export const LIGHT_COLORS = {
   onError: '#FFFFFF',
   sun: '#FBBF24',
   scrim: '#06100B',
+  hoverTint: 'rgba(6, 95, 70, 0.07)',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -51,6 +52,7 @@ export const DARK_COLORS: Colors = {
   onError: '#2A0B0B',
   sun: '#FBBF24',
   scrim: '#000000',
+  hoverTint: 'rgba(167, 243, 208, 0.08)',
 };
 
 export type Tone = 'neutral' | 'primary' | 'warning' | 'info' | 'error';

@@ -12,6 +12,7 @@ export const spacing = {
 } as const;
 
 export const radius = {
+  key: 6,
   tile: 12,
   field: 16,
   card: 20,
@@ -39,6 +40,8 @@ export const sizes = {
   detailPane: 380,
   dialog: 460,
   content: 720,
+  narrowBreakpoint: 360,
+  shortBreakpoint: 700,
   wideBreakpoint: 900,
 } as const;
 

@@ -9,6 +9,7 @@ import { useStyles } from './Button.styles';
 import {
   getContainerStyle,
   getContentColor,
+  getHoverEffect,
   type ButtonVariant,
 } from './buttonVariants';
 
@@ -46,6 +47,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={isLoading}
+      hoverEffect={size === 'inline' ? 'fade' : getHoverEffect(variant)}
       onPress={isLoading ? undefined : () => onPress()}
       style={[
         styles.button,

@@ -18,6 +18,11 @@ export function getContentColor(variant: ButtonVariant): ColorName {
   return VARIANTS[variant].content;
 }
 
+/** A tint is invisible on a saturated container. */
+export function getHoverEffect(variant: ButtonVariant): 'tint' | 'fade' {
+  return variant === 'primary' || variant === 'destructive' ? 'fade' : 'tint';
+}
+
 export function getContainerStyle(
   variant: ButtonVariant,
   theme: Theme,

@@ -4,6 +4,7 @@ import { sizes, useTheme } from '../../theme';
 import {
   getContainerStyle,
   getContentColor,
+  getHoverEffect,
   type ButtonVariant,
 } from '../Button/buttonVariants';
 import { Icon } from '../Icon/Icon';
@@ -36,6 +37,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      hoverEffect={getHoverEffect(variant)}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -1,10 +1,12 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDragActivation } from '../../hooks/useDragActivation';
 import { durationsMs } from '../../theme';
 import { useReorderContext } from './ReorderContext';
 
-const LONG_PRESS_MS = 300;
+/** Above the distance at which a touch fails its long press and a sideways swipe starts. */
+const MOUSE_DRAG_DISTANCE = 16;
 const SETTLE_TIMING = { duration: durationsMs.medium };
 
 /** Drags the row at `index` after a long press. A second finger on another row does nothing. */
@@ -20,10 +22,15 @@ export function useCellGesture(index: number): PanGesture {
     onDragStart,
     onDrop,
   } = useReorderContext();
+  const { activateAfterLongPress, onBegin, onFinalize } = useDragActivation();
 
   return usePanGesture({
     enabled: index < reorderableCount && reorderableCount > 1,
-    activateAfterLongPress: LONG_PRESS_MS,
+    activateAfterLongPress,
+    activeCursor: 'grabbing',
+    activeOffsetY: [-MOUSE_DRAG_DISTANCE, MOUSE_DRAG_DISTANCE],
+    onBegin,
+    onFinalize,
     onActivate: ({ absoluteY }) => {
       'worklet';
       if (drag.get()?.dropCount !== dropCount) {

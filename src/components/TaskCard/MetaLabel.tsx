@@ -30,7 +30,7 @@ export function MetaLabel({ text, icon, spokenText }: Props): ReactNode {
       <Text
         variant="caption"
         color="onSurfaceVariant"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.metaText}
       >
         {text}

@@ -7,6 +7,7 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     borderRadius: radius.card,
   },
   surface: surfaces.card,
+  hovered: surfaces.floating,
   selected: { boxShadow: `0 0 0 2px ${colors.accent}` },
   leading: {
     width: sizes.touchTarget,
@@ -25,6 +26,17 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
   bodyAfterLeading: { paddingLeft: spacing.xs + spacing.xxs },
   compactBody: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   trailing: { marginRight: spacing.md },
+  hoverActions: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.sm,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.surface,
+  },
   doneTitle: { textDecorationLine: 'line-through' },
   meta: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import type { Task } from '../../services/generated';
 
-const COMPLETION_DELAY_MS = 700;
+export const COMPLETION_DELAY_MS = 700;
 
 type DelayedCompletion = { isChecked: boolean; toggleChecked: () => void };
 

@@ -31,6 +31,7 @@ export function ToastView({
         <Touchable
           // The toast's swipe would take over a press that moves by more than 2 pt.
           cancelable={false}
+          hoverEffect="fade"
           onPress={() => {
             hideToast();
             action.onPress();

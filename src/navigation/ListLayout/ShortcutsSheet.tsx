@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip/Chip';
 import { Group } from '../../components/Group/Group';
+import { KeyCap } from '../../components/KeyCap/KeyCap';
 import { Row } from '../../components/Row/Row';
 import { Sheet } from '../../components/Sheet/Sheet';
 
@@ -40,7 +40,7 @@ export function ShortcutsSheet(props: Props): ReactNode {
             <Row
               key={key}
               title={t(`common.shortcuts.${action}`)}
-              trailing={<Chip label={key} />}
+              trailing={<KeyCap keyName={key} />}
             />
           ))}
         </Group>

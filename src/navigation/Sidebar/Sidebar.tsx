@@ -34,6 +34,7 @@ export function Sidebar({ currentRoute }: Props): ReactNode {
     Today: useAppSelector(selectTodayTaskIds).length,
   };
   const { name: routeName, params = {} } = currentRoute ?? {};
+  const selectedTabName = routeName === 'Review' ? 'Inbox' : routeName;
   const currentProjectId = 'projectId' in params ? params.projectId : null;
 
   return (
@@ -64,7 +65,7 @@ export function Sidebar({ currentRoute }: Props): ReactNode {
               icon={icon}
               label={t(labelKey)}
               count={countsByTab[name]}
-              isSelected={routeName === name}
+              isSelected={selectedTabName === name}
               onPress={() => openTab(name)}
             />
           ))}

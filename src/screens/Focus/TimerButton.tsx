@@ -26,7 +26,12 @@ export function TimerButton({
   const styles = useStyles();
 
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.button}>
+    <Touchable
+      hoverEffect="fade"
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <View
         style={[styles.disc, isPrimary ? styles.primary : styles.secondary]}
       >

@@ -5,16 +5,24 @@ import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { sizes, type ColorName } from '../../theme';
 import { useStyles } from './ReviewChoices.styles';
+import { ShortcutHint } from './ShortcutHint';
 
 type Props = {
   icon: LucideIcon;
   label: string;
+  shortcutKey: string;
   color?: ColorName;
   /** Undefined disables the tile. */
   onPress: (() => void) | undefined;
 };
 
-export function ChoiceTile({ icon, label, color, onPress }: Props): ReactNode {
+export function ChoiceTile({
+  icon,
+  label,
+  shortcutKey,
+  color,
+  onPress,
+}: Props): ReactNode {
   const styles = useStyles();
 
   return (
@@ -28,6 +36,7 @@ export function ChoiceTile({ icon, label, color, onPress }: Props): ReactNode {
       >
         {label}
       </Text>
+      <ShortcutHint keyName={shortcutKey} />
     </Touchable>
   );
 }

@@ -3,13 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import { canChangeTaskProject } from '../../domain/taskRules';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { selectProjectById, selectUserId } from '../../redux/selectors';
 import type { Task } from '../../services/generated';
+import { sizes } from '../../theme';
 import { useStyles } from './ReviewCard.styles';
 import { ReviewCardHeader } from './ReviewCardHeader';
 import { TaskPreview } from './TaskPreview';
@@ -38,6 +39,8 @@ export function ReviewCard({
   const reminderTime = task.reminderAt
     ? formatDayAndTime(task.reminderAt)
     : undefined;
+  // Without their icons, the three chips fit one line of a narrow card.
+  const hasIcons = useWindowDimensions().width >= sizes.narrowBreakpoint;
 
   return (
     <View style={styles.card}>
@@ -45,7 +48,7 @@ export function ReviewCard({
       <TaskPreview title={task.title} notes={task.notes} />
       <View style={styles.chips}>
         <Chip
-          icon={Hash}
+          icon={hasIcons ? Hash : undefined}
           tone={project ? 'primary' : 'neutral'}
           label={project?.name ?? t('common.project')}
           aria-label={
@@ -54,7 +57,7 @@ export function ReviewCard({
           onPress={canEditProject ? onEditProject : undefined}
         />
         <Chip
-          icon={Bell}
+          icon={hasIcons || reminderTime ? Bell : undefined}
           tone={reminderTime ? 'warning' : 'neutral'}
           label={reminderTime ?? t('review.card.addReminder')}
           aria-label={
@@ -62,7 +65,11 @@ export function ReviewCard({
           }
           onPress={onEditReminder}
         />
-        <Chip icon={Check} label={t('review.card.done')} onPress={onComplete} />
+        <Chip
+          icon={hasIcons ? Check : undefined}
+          label={t('review.card.done')}
+          onPress={onComplete}
+        />
       </View>
     </View>
   );

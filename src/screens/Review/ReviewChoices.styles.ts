@@ -14,4 +14,11 @@ export const useStyles = createStyles(({ surfaces }) => ({
     padding: spacing.sm,
     borderRadius: radius.group,
   },
+  shortcutHint: {
+    position: 'absolute',
+    top: '50%',
+    right: spacing.lg,
+    transform: [{ translateY: '-50%' }],
+    pointerEvents: 'none',
+  },
 }));

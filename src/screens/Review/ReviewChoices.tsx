@@ -9,6 +9,7 @@ import { Button } from '../../components/Button/Button';
 import { Text } from '../../components/Text/Text';
 import { ChoiceTile } from './ChoiceTile';
 import { useStyles } from './ReviewChoices.styles';
+import { ShortcutHint } from './ShortcutHint';
 
 type Props = {
   onToday: () => void;
@@ -44,26 +45,32 @@ export function ReviewChoices({
         <ChoiceTile
           icon={Calendar}
           label={t('review.card.later')}
+          shortcutKey="L"
           onPress={onLater}
         />
         <ChoiceTile
           icon={UserRoundPlus}
           label={t('review.card.handOff')}
+          shortcutKey="H"
           onPress={onHandOff}
         />
         <ChoiceTile
           icon={CircleX}
           color="error"
           label={t('review.card.drop')}
+          shortcutKey="D"
           onPress={onDrop}
         />
       </View>
-      <Button
-        icon={Sun}
-        size="large"
-        label={t('common.today')}
-        onPress={onToday}
-      />
+      <View>
+        <Button
+          icon={Sun}
+          size="large"
+          label={t('common.today')}
+          onPress={onToday}
+        />
+        <ShortcutHint keyName="T" />
+      </View>
     </View>
   );
 }

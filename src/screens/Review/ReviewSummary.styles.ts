@@ -21,5 +21,6 @@ export const useStyles = createStyles(({ surfaces }) => ({
     borderRadius: radius.card,
   },
   count: { flexGrow: 1, alignItems: 'center' },
+  halfWidth: { minWidth: '45%' },
   footer: { ...reviewColumn, gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -1,21 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getMaxFontScale } from '../../components/Text/getMaxFontScale';
 import { Text } from '../../components/Text/Text';
-import { typography, type TextVariant } from '../../theme';
+import { sizes, typography, type TextVariant } from '../../theme';
 import { TEXT_GAP, useStyles } from './ReviewCard.styles';
 
 const SHORT_TITLE_LENGTH = 40;
 const MEDIUM_TITLE_LENGTH = 120;
 /** More than a card can show. Laying out all 20,000 characters would delay the next card. */
 const NOTES_PREVIEW_LENGTH = 1_500;
-const NARROW_WINDOW_WIDTH = 360;
 
 function getTitleVariant(title: string, windowWidth: number): TextVariant {
   if (title.length > MEDIUM_TITLE_LENGTH) {
     return 'subheading';
   }
-  return title.length > SHORT_TITLE_LENGTH || windowWidth < NARROW_WINDOW_WIDTH
+  return title.length > SHORT_TITLE_LENGTH ||
+    windowWidth < sizes.narrowBreakpoint
     ? 'heading'
     : 'title';
 }
@@ -23,7 +23,10 @@ function getTitleVariant(title: string, windowWidth: number): TextVariant {
 type Props = { title: string; notes: string | null };
 
 /** Shows as many whole lines of the title, and then of the notes, as fit the card. */
-export function TaskPreview({ title, notes }: Props): ReactNode {
+export const TaskPreview = memo(function TaskPreview({
+  title,
+  notes,
+}: Props): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height);
@@ -61,4 +64,4 @@ export function TaskPreview({ title, notes }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FirstPullState } from '../../components/FirstPullState/FirstPullState';
+import { OpenTabButton } from '../../components/OpenTabButton/OpenTabButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import {
   selectHasFinishedFirstPull,
   selectInboxCount,
@@ -15,7 +15,6 @@ import {
 export function EmptyToday(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
   const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
   const inboxCount = useAppSelector(selectInboxCount);
 
@@ -34,11 +33,7 @@ export function EmptyToday(): ReactNode {
           onPress={() => navigation.navigate('Review')}
         />
       ) : (
-        <Button
-          variant="tonal"
-          label={t('common.goToInbox')}
-          onPress={() => openTab('Inbox')}
-        />
+        <OpenTabButton tabName="Inbox" />
       )}
     </EmptyState>
   );

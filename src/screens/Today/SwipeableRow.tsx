@@ -12,7 +12,8 @@ type Props = {
   /** The row closes when this becomes false. */
   canStayOpen: boolean;
   onSwipeStart: () => void;
-  children: ReactNode;
+  /** `isRevealed` is true while any part of the actions shows. */
+  children: (isRevealed: boolean) => ReactNode;
 };
 
 /** Reveals `actions` on a left swipe. A tap on the open row closes it. */
@@ -69,7 +70,7 @@ export function SwipeableRow({
       }}
       containerStyle={styles.container}
     >
-      {children}
+      {children(areActionsMounted)}
       {/* In a browser, Swipeable lets the closing tap through to the row. */}
       {isOpen && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>

@@ -1,4 +1,11 @@
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type FlatList, type ListRenderItem } from 'react-native';
 import type {
@@ -9,6 +16,8 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { ReorderableList } from '../../components/ReorderableList/ReorderableList';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsWide } from '../../hooks/useIsWide';
+import { SelectedTaskIdContext } from '../../hooks/useOpenTask';
 import {
   selectDoneTodayTaskIds,
   selectTodayTaskIds,
@@ -43,6 +52,9 @@ export const TodayList = memo(function TodayList({
   const openIds = useAppSelector(selectTodayTaskIds);
   const doneIds = useAppSelector(selectDoneTodayTaskIds);
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
+  const [activeTaskId, setActiveTaskId] = useState<string | null>(null);
+  const isWide = useIsWide();
+  const isPaneOpen = useContext(SelectedTaskIdContext) !== null;
   const isAllDone = openIds.length === 0 && doneIds.length > 0;
 
   const rowKeys = useMemo(
@@ -75,7 +87,11 @@ export const TodayList = memo(function TodayList({
         isFirst={index === 0}
         isLast={index === openIds.length - 1}
         isSwiped={rowKey === swipedTaskId}
+        // They would cover the title of a narrow row, and Task detail has the same actions.
+        hasHoverActions={isWide && !isPaneOpen}
+        isActive={rowKey === activeTaskId}
         onSwipeStart={setSwipedTaskId}
+        onKeyboardFocus={setActiveTaskId}
         onReschedule={onReschedule}
         onRemind={onRemind}
       />

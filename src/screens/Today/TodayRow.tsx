@@ -7,6 +7,7 @@ import { CheckableTaskCard } from '../../components/TaskCard/CheckableTaskCard';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useStartFocus } from '../../hooks/useStartFocus';
 import { selectTaskById } from '../../redux/selectors';
+import { HoverActions } from './HoverActions';
 import { SwipeableRow } from './SwipeableRow';
 import type { RowAction, SwipeAction } from './SwipeActionButton';
 import { useMoveTask } from './useMoveTask';
@@ -17,7 +18,11 @@ type Props = {
   isLast: boolean;
   /** Whether this is the row that was swiped last; any other row closes. */
   isSwiped: boolean;
+  hasHoverActions: boolean;
+  /** Whether the keyboard reached this row last. Its buttons stay mounted, so that a closing sheet can return focus to them. */
+  isActive: boolean;
   onSwipeStart: (taskId: string) => void;
+  onKeyboardFocus: (taskId: string) => void;
   onReschedule: (taskIds: readonly string[]) => void;
   onRemind: (taskId: string) => void;
 };
@@ -27,7 +32,10 @@ export const TodayRow = memo(function TodayRow({
   isFirst,
   isLast,
   isSwiped,
+  hasHoverActions,
+  isActive,
   onSwipeStart,
+  onKeyboardFocus,
   onReschedule,
   onRemind,
 }: Props): ReactNode {
@@ -80,16 +88,28 @@ export const TodayRow = memo(function TodayRow({
       canStayOpen={isSwiped}
       onSwipeStart={() => onSwipeStart(taskId)}
     >
-      <CheckableTaskCard
-        task={task}
-        accessibilityActions={actions.map(({ name }) => ({
-          name,
-          label: t(`review.today.${name}`),
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
-        }
-      />
+      {isRevealed => (
+        <CheckableTaskCard
+          task={task}
+          collapsesWhenChecked
+          isActive={isActive}
+          hoverActions={
+            hasHoverActions &&
+            !isRevealed && <HoverActions actions={swipeActions} />
+          }
+          // Unlike a focus event, the release of Tab does not also follow a tap.
+          onKeyUp={() => onKeyboardFocus(taskId)}
+          accessibilityActions={actions.map(({ name }) => ({
+            name,
+            label: t(`review.today.${name}`),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions
+              .find(({ name }) => name === nativeEvent.actionName)
+              ?.onPress()
+          }
+        />
+      )}
     </SwipeableRow>
   );
 });

@@ -1,4 +1,4 @@
-import { contentColumn, createStyles, spacing } from '../../theme';
+import { contentColumn, createStyles, radius, spacing } from '../../theme';
 
 export const useStyles = createStyles(() => ({
   screen: { flex: 1 },
@@ -12,6 +12,7 @@ export const useStyles = createStyles(() => ({
     marginTop: -spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  hoverAction: { padding: spacing.xs, borderRadius: radius.field },
   doneTitle: { paddingTop: spacing.md },
   doneCard: { marginTop: -spacing.sm },
 }));
