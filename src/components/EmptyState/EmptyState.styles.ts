@@ -9,6 +9,7 @@ export const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: { gap: spacing.lg, paddingVertical: spacing.xs },
   texts: {
     width: '100%',
     maxWidth: sizes.detailPane,
@@ -23,4 +24,5 @@ export const useStyles = createStyles(() => ({
     opacity: 0.45,
   },
   innerDisc: { padding: spacing.xxl, borderRadius: radius.pill },
+  shortDisc: { padding: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShort } from '../../hooks/useIsShort';
 import type { Tone } from '../../theme';
 import { SunriseIllustration } from '../Sunrise/SunriseIllustration';
 import { Text } from '../Text/Text';
@@ -25,9 +26,10 @@ export function EmptyState({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isShort = useIsShort();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
       {icon ? (
         <IconIllustration icon={icon} tone={tone} />
       ) : (

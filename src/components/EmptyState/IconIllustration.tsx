@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShort } from '../../hooks/useIsShort';
 import { sizes, TONES, useTheme, type Tone } from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './EmptyState.styles';
@@ -11,14 +12,19 @@ type Props = { icon: LucideIcon; tone?: Tone };
 export function IconIllustration({ icon, tone = 'primary' }: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isShort = useIsShort();
   const { container, content } = TONES[tone];
   const fill = { backgroundColor: colors[container] };
 
   return (
-    <View style={styles.illustration}>
+    <View style={[styles.illustration, isShort && styles.shortDisc]}>
       <View style={[styles.outerDisc, fill]} />
-      <View style={[styles.innerDisc, fill]}>
-        <Icon icon={icon} color={content} size={sizes.tile} />
+      <View style={[styles.innerDisc, isShort && styles.shortDisc, fill]}>
+        <Icon
+          icon={icon}
+          color={content}
+          size={isShort ? sizes.iconLarge : sizes.tile}
+        />
       </View>
     </View>
   );

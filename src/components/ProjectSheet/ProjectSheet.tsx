@@ -57,6 +57,7 @@ export function ProjectSheet({ taskId, onClose }: Props): ReactNode {
 
   return (
     <Sheet
+      keepsHeight
       isVisible={task !== undefined}
       title={t('common.project')}
       onClose={onClose}

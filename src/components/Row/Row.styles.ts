@@ -20,6 +20,8 @@ export const useStyles = createStyles(() => ({
     columnGap: spacing.md,
   },
   titles: { maxWidth: '100%' },
+  // A long subtitle wraps instead of displacing a short value.
+  titlesWithSubtitle: { flexBasis: '50%', flexGrow: 1 },
   value: { maxWidth: '100%' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 }));

@@ -42,7 +42,7 @@ export function Row({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View style={subtitle ? styles.titlesWithSubtitle : styles.titles}>
           <Text
             variant="item"
             color={tone === 'error' ? 'error' : 'onSurface'}

@@ -12,8 +12,8 @@ export type SheetProps = {
   children: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard, unless the window is too short for the text size. */
   footer?: ReactNode;
-  /** Pass false when `children` is a list that scrolls itself. */
-  isScrollable?: boolean;
+  /** Stops the sheet shrinking with its content, so that a filter field does not move while typing. */
+  keepsHeight?: boolean;
 };
 
 /** A bottom sheet on a phone and a centred dialog on a wide screen. */

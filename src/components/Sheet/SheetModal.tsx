@@ -28,7 +28,7 @@ const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 type Props = SheetProps & { onHidden: () => void };
 
 export function SheetModal(props: Props): ReactNode {
-  const { isVisible, onClose, onHidden } = props;
+  const { isVisible, keepsHeight, onClose, onHidden } = props;
   const styles = useStyles();
   const insets = useScreenInsets();
   const isWide = useIsWide();
@@ -42,10 +42,10 @@ export function SheetModal(props: Props): ReactNode {
   if (isVisible && visibleProps !== props) {
     setVisibleProps(props);
   }
-  const { title, children, footer, isScrollable = true } = visibleProps;
+  const { title, children, footer } = visibleProps;
+  const [bodyHeight, setBodyHeight] = useState<number>();
   const { height, fontScale } = useWindowDimensions();
-  const scrollsFooter =
-    isScrollable && height < MIN_HEIGHT_FOR_FIXED_FOOTER * fontScale;
+  const scrollsFooter = height < MIN_HEIGHT_FOR_FIXED_FOOTER * fontScale;
 
   useEffect(() => {
     if (isVisible) {
@@ -103,19 +103,21 @@ export function SheetModal(props: Props): ReactNode {
               </View>
             </GestureDetector>
             <ModalQueue>
-              {isScrollable ? (
-                <ScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  style={styles.body}
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                  {scrollsFooter && footer}
-                </ScrollView>
-              ) : (
-                <View style={[styles.body, styles.content]}>{children}</View>
-              )}
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                onContentSizeChange={
+                  keepsHeight
+                    ? (_width, contentHeight) =>
+                        setBodyHeight(Math.max(bodyHeight ?? 0, contentHeight))
+                    : undefined
+                }
+                style={[styles.body, { height: bodyHeight }]}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+                {scrollsFooter && footer}
+              </ScrollView>
               {footer && !scrollsFooter ? (
                 <View style={styles.footer}>{footer}</View>
               ) : null}

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTheme } from '../../theme';
 import { SunriseMark } from './SunriseMark';
 
 const ASPECT_RATIO = 100 / 66;
+const WIDTH = 200;
+const SHORT_WINDOW_WIDTH = 140;
 
-type Props = { width?: number };
-
-export function SunriseIllustration({ width = 200 }: Props): ReactNode {
+export function SunriseIllustration(): ReactNode {
   const { colors } = useTheme();
+  const width = useIsShort() ? SHORT_WINDOW_WIDTH : WIDTH;
 
   return (
     <View aria-hidden>

@@ -53,6 +53,7 @@ export function TagSheet({ taskId, onClose }: Props): ReactNode {
 
   return (
     <Sheet
+      keepsHeight
       isVisible={task !== undefined}
       title={t('common.tags')}
       onClose={onClose}

@@ -19,6 +19,8 @@ export const useStyles = createStyles(() => ({
     paddingHorizontal: BOARD_MARGIN,
   },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  // Two tabs a line, instead of three and one.
+  wrappedTab: { minWidth: '45%' },
   columns: {
     height: '100%',
     flexDirection: 'row',

@@ -1,9 +1,15 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type HostInstance } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type HostInstance,
+} from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import { SCHEDULE_APPEARANCES } from '../../components/WhenSheet/scheduleAppearances';
 import { COLUMN_IDS, type ColumnId } from '../../domain/boardColumns';
+import { sizes } from '../../theme';
 import { useStyles } from './BoardScreen.styles';
 import type { Pager } from './usePager';
 
@@ -18,9 +24,22 @@ type Props = {
 export function ColumnTabs({ ref, pager, dropColumnId }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const [wrappedAtWidth, setWrappedAtWidth] = useState<number | null>(null);
+
+  const detectWrapping = ({ nativeEvent }: LayoutChangeEvent) => {
+    if (nativeEvent.layout.height > 2 * sizes.chip) {
+      setWrappedAtWidth(width);
+    }
+  };
 
   return (
-    <View ref={ref} role="tablist" style={styles.tabs}>
+    <View
+      ref={ref}
+      role="tablist"
+      onLayout={detectWrapping}
+      style={styles.tabs}
+    >
       {COLUMN_IDS.map((columnId, index) => (
         <Chip
           key={columnId}
@@ -29,7 +48,7 @@ export function ColumnTabs({ ref, pager, dropColumnId }: Props): ReactNode {
           label={t(SCHEDULE_APPEARANCES[columnId].titleKey)}
           tone={index === pager.pageIndex ? 'primary' : 'neutral'}
           isFilled={columnId === dropColumnId}
-          style={styles.tab}
+          style={[styles.tab, wrappedAtWidth === width && styles.wrappedTab]}
           onPress={() => pager.scrollToPage(index)}
         />
       ))}

@@ -2,18 +2,16 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FirstPullState } from '../../components/FirstPullState/FirstPullState';
+import { OpenTabButton } from '../../components/OpenTabButton/OpenTabButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import { selectHasFinishedFirstPull } from '../../redux/selectors';
 import { useStyles } from './BoardScreen.styles';
 
 export function EmptyBoard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openTab = useOpenTab();
   const hasFinishedFirstPull = useAppSelector(selectHasFinishedFirstPull);
 
   return (
@@ -27,11 +25,7 @@ export function EmptyBoard(): ReactNode {
           title={t('board.emptyTitle')}
           message={t('board.emptyMessage')}
         >
-          <Button
-            variant="tonal"
-            label={t('common.goToInbox')}
-            onPress={() => openTab('Inbox')}
-          />
+          <OpenTabButton tabName="Inbox" />
         </EmptyState>
       ) : (
         <FirstPullState />

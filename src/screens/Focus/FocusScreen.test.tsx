@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFocusSession, buildTask } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { actAndFlush, advanceTimers, renderApp } from '../../../test/renderApp';
 import type { FakeServices } from '../../../test/services/createFakeServices';
 import { TEST_NOW, TEST_TODAY } from '../../../test/services/FakeClock';
@@ -20,11 +21,6 @@ const openTab = (name: string) =>
   fireEvent.press(screen.getByRole('tab', { name }));
 const advanceSeconds = ({ clock }: FakeServices, seconds: number) =>
   actAndFlush(() => clock.advanceBy(seconds * 1000));
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(getButton(name));
-  await actAndFlush();
-}
 
 const renderRunningBlock = () =>
   renderApp({

@@ -2,27 +2,24 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { CheckableTaskCard } from '../../components/TaskCard/CheckableTaskCard';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsShort } from '../../hooks/useIsShort';
 import { selectLinkedTask } from '../../redux/selectors/focusSelectors';
 import { linkFocusTask } from '../../redux/thunks/focusThunks';
 import { useStyles } from './LinkedTask.styles';
 import { TaskPicker } from './TaskPicker';
-
-/** Below this, the card omits its details to leave room for the controls. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 export function LinkedTask(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const task = useAppSelector(selectLinkedTask);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShort();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   const linkTask = (taskId: string) => {
@@ -57,6 +54,7 @@ export function LinkedTask(): ReactNode {
         />
       )}
       <Sheet
+        keepsHeight
         isVisible={isPickerVisible}
         title={t('focus.picker.title')}
         onClose={() => setIsPickerVisible(false)}
