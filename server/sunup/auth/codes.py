@@ -24,6 +24,10 @@ class CodeExpiredError(ServiceError):
     error_code = "codeExpired"
 
 
+class CodeAlreadySentError(RateLimitedError):
+    error_code = "codeAlreadySent"
+
+
 def generate_code() -> str:
     return str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
 
@@ -42,7 +46,7 @@ def store_code(session: Session, email: str, code_hash: str, now: datetime) -> N
         .returning(SignInCodeRow.email)
     )
     if session.scalar(statement) is None:
-        raise RateLimitedError(
+        raise CodeAlreadySentError(
             f"a code was sent less than {RESEND_INTERVAL.seconds} seconds ago"
         )
 

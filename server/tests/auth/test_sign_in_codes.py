@@ -140,7 +140,7 @@ def test_sixth_attempt_is_refused_even_with_the_right_code(client, code):
 def test_resend_within_30_seconds_is_refused(client, clock, code):
     clock.advance_time(seconds=29)
 
-    assert get_error(request_code(client)) == (429, "rateLimited")
+    assert get_error(request_code(client)) == (429, "codeAlreadySent")
 
 
 def test_refused_resend_keeps_the_first_code_valid(client, code):
