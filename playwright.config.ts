@@ -15,6 +15,12 @@ const serverOptions = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
 } as const;
 
+export const API_SERVER = {
+  ...serverOptions,
+  command: 'poetry -C server run python -m dev --ephemeral',
+  url: `${API_URL}/health`,
+};
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'out/e2e',
@@ -37,11 +43,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   webServer: [
-    {
-      ...serverOptions,
-      command: 'poetry -C server run python -m dev --ephemeral',
-      url: `${API_URL}/health`,
-    },
+    API_SERVER,
     {
       ...serverOptions,
       command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,

@@ -22,7 +22,9 @@ export const boardScenes: Scenes = {
   'board-dragging': async context => {
     const { page, t } = context;
     await openColumn(context, t('common.tomorrow'));
-    const drag = await startCardDrag(page, 'Buy paint');
+    const drag = await startCardDrag(
+      page.getByRole('button', { name: 'Buy paint' }),
+    );
     await drag.moveOver(
       page.getByRole('tab', { name: t('common.today') }).first(),
     );

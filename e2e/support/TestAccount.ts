@@ -1,6 +1,7 @@
 import axios, { type AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:http';
+import { MAX_MUTATIONS_PER_REQUEST } from '../../src/domain/limits';
 import type {
   Mutation,
   PullResponse,
@@ -10,11 +11,14 @@ import type {
   TaskFields,
   User,
 } from '../../src/services/generated';
+import { splitIntoBatches } from '../../src/sync/splitIntoBatches';
 import { API_URL } from './environment';
 import { waitForCode } from './mailbox';
 
 // A reused connection can race the server's idle timeout and fail with "socket hang up".
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
+
+type MutationInput = Pick<Mutation, 'type' | 'fields'> & Partial<Mutation>;
 
 export const createEmailAddress = (name = 'user'): string =>
   `${name}@${randomUUID().slice(0, 8)}.example.com`;
@@ -48,27 +52,39 @@ export class TestAccount {
     return new TestAccount(data);
   }
 
-  /** Returns `targetId`; throws when the server rejects the mutation. */
+  /** Returns the target ids; throws when the server rejects a mutation. */
+  async pushMutations(inputs: MutationInput[]): Promise<string[]> {
+    const mutations = inputs.map(input => ({
+      id: randomUUID(),
+      targetId: randomUUID(),
+      updatedAt: new Date().toISOString(),
+      ...input,
+    }));
+    for (const batch of splitIntoBatches(
+      mutations,
+      MAX_MUTATIONS_PER_REQUEST,
+    )) {
+      const { data } = await this.api.post<PushResponse>('/sync', {
+        mutations: batch,
+      });
+      const rejection = data.results.find(
+        ({ status }) => status !== 'accepted',
+      );
+      if (rejection) {
+        throw new Error(
+          `A mutation was rejected with errorCode ${rejection.errorCode}`,
+        );
+      }
+    }
+    return mutations.map(({ targetId }) => targetId);
+  }
+
   async pushMutation(
     type: Mutation['type'],
     fields: Mutation['fields'],
     targetId: string = randomUUID(),
   ): Promise<string> {
-    const mutation = {
-      id: randomUUID(),
-      type,
-      targetId,
-      updatedAt: new Date().toISOString(),
-      fields,
-    };
-    const { data } = await this.api.post<PushResponse>('/sync', {
-      mutations: [mutation],
-    });
-    if (data.results[0]?.status !== 'accepted') {
-      throw new Error(
-        `${type} was rejected with errorCode ${data.results[0]?.errorCode}`,
-      );
-    }
+    await this.pushMutations([{ type, fields, targetId }]);
     return targetId;
   }
 

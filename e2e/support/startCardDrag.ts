@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { startDrag, type PointerType } from './startDrag';
 
 async function getCenter(locator: Locator) {
@@ -8,13 +8,11 @@ async function getCenter(locator: Locator) {
 
 /** Presses a Board card until its drag starts. */
 export async function startCardDrag(
-  page: Page,
-  title: string,
+  card: Locator,
   pointerType: PointerType = 'touch',
 ) {
-  const card = page.getByRole('button', { name: title });
   const { moveBy, release } = await startDrag(card, pointerType);
-  await page.getByTestId('dragPreview').waitFor();
+  await card.page().getByTestId('dragPreview').waitFor();
   let point = await getCenter(card);
 
   const moveToPoint = async ({ x = point.x, y = point.y }) => {

@@ -9,3 +9,5 @@ export const MAX_ASSISTANT_LABEL_LENGTH = 60;
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
+
+export const MAX_MUTATIONS_PER_REQUEST = 500;

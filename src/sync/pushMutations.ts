@@ -1,3 +1,4 @@
+import { MAX_MUTATIONS_PER_REQUEST } from '../domain/limits';
 import type { PendingMutation } from '../domain/mutation';
 import {
   selectConfirmedState,
@@ -18,8 +19,6 @@ export interface PushOutcome {
   acknowledgedIds: string[];
   rejections: SyncProblem[];
 }
-
-const MAX_MUTATIONS_PER_REQUEST = 500;
 
 function recordAlias(store: SessionStore, id: string, canonicalId: string) {
   const state = selectConfirmedState(store.getState());
