@@ -2,7 +2,7 @@ import type { Task } from '../services/generated';
 import type { CalendarDate } from './calendarDate';
 import { getHorizon, type Horizon, type HorizonBoundaries } from './horizon';
 import { listScheduleOptions } from './scheduleOptions';
-import { compareBySortIndex, compareStrings } from './taskOrder';
+import { compareByScheduledDate, compareBySortIndex } from './taskOrder';
 
 export const COLUMN_IDS = ['today', 'tomorrow', 'nextWeek', 'someday'] as const;
 const HEADING_IDS = ['laterThisWeek', 'nextWeek', 'dated'] as const;
@@ -35,13 +35,6 @@ export function getColumnDate(
   return options.find(option => option.id === columnId)?.date ?? null;
 }
 
-function compareByDate(left: Task, right: Task): number {
-  return (
-    compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '') ||
-    compareBySortIndex(left, right)
-  );
-}
-
 /** Returns the ids of `columnTasks` in display order, with a `HeadingId` before each section of Next week. */
 export function listRowKeys(
   columnId: ColumnId,
@@ -53,7 +46,7 @@ export function listRowKeys(
   }
   const rowKeys: string[] = [];
   let previousHorizon: Horizon | null = null;
-  for (const task of [...columnTasks].sort(compareByDate)) {
+  for (const task of [...columnTasks].sort(compareByScheduledDate)) {
     const horizon = getHorizon(task.scheduledDate, boundaries);
     if (horizon !== previousHorizon) {
       rowKeys.push(horizon);

@@ -8,6 +8,7 @@ import type {
   User,
 } from '../services/generated';
 import type { CanonicalIds } from './resolveAliases';
+import { compareOldestFirst } from './taskOrder';
 
 export interface EntityCollections {
   tasks: Task[];
@@ -59,12 +60,14 @@ export function applyPullResponse(
       : current.filter(({ id }) => !staleIds.has(id)).concat(changed);
   }
 
+  const tasks = mergeEntities('task', state.tasks, page.tasks);
   return {
     ...state,
     user: page.user ?? state.user,
     cursor: page.cursor,
     hasFinishedFirstPull: state.hasFinishedFirstPull || !page.hasMore,
-    tasks: mergeEntities('task', state.tasks, page.tasks),
+    // Most lists are close to this order or its reverse, so sorting them takes nearly linear time.
+    tasks: tasks === state.tasks ? tasks : tasks.sort(compareOldestFirst),
     projects: mergeEntities('project', state.projects, page.projects),
     tags: mergeEntities('tag', state.tags, page.tags),
     focusSessions: mergeEntities(

@@ -1,13 +1,12 @@
 import type { Task } from '../services/generated';
 import { addDays, type CalendarDate } from './calendarDate';
-import { compareBySortIndex } from './taskOrder';
 import { isInboxTask, isTodayTask } from './taskRules';
 
 export const PROJECTED_DAY_COUNT = 7;
 
 export interface ProjectedDay {
   date: CalendarDate;
-  /** In the order of the Today screen, carried-over tasks included. */
+  /** In their given order, carried-over tasks included. */
   todayTasks: Task[];
   inboxCount: number;
 }
@@ -22,15 +21,13 @@ export function projectDays(
 ): ProjectedDay[] {
   const lastDate = addDays(today, PROJECTED_DAY_COUNT - 1);
   const inboxCount = tasks.filter(isInboxTask).length;
-  const orderedTasks = tasks
-    .filter(task => isTodayTask(task, lastDate))
-    .sort(compareBySortIndex);
+  const dueTasks = tasks.filter(task => isTodayTask(task, lastDate));
 
   return Array.from({ length: PROJECTED_DAY_COUNT }, (_, dayIndex) => {
     const date = addDays(today, dayIndex);
     return {
       date,
-      todayTasks: orderedTasks.filter(task => isTodayTask(task, date)),
+      todayTasks: dueTasks.filter(task => isTodayTask(task, date)),
       inboxCount,
     };
   });

@@ -10,15 +10,26 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-export function compareNewestFirst(left: Task, right: Task): number {
+export function compareOldestFirst(left: Task, right: Task): number {
   return (
-    compareStrings(right.createdAt, left.createdAt) ||
-    compareStrings(right.id, left.id)
+    compareStrings(left.createdAt, right.createdAt) ||
+    compareStrings(left.id, right.id)
   );
+}
+
+export function compareNewestFirst(left: Task, right: Task): number {
+  return compareOldestFirst(right, left);
 }
 
 export function compareBySortIndex(left: Task, right: Task): number {
   return left.sortIndex - right.sortIndex || compareStrings(left.id, right.id);
+}
+
+export function compareByScheduledDate(left: Task, right: Task): number {
+  return (
+    compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '') ||
+    compareBySortIndex(left, right)
+  );
 }
 
 /** An undefined neighbour means the start or the end of the list. */

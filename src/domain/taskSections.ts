@@ -1,6 +1,7 @@
 import type { Task } from '../services/generated';
 import type { CalendarDate } from './calendarDate';
 import {
+  compareByScheduledDate,
   compareBySortIndex,
   compareNewestFirst,
   compareStrings,
@@ -22,14 +23,11 @@ export type TaskSection = { name: SectionName; tasks: Task[] };
 const getClosedAt = (task: Task) => task.completedAt ?? task.droppedAt ?? '';
 const compareLatestClosedFirst = (left: Task, right: Task) =>
   compareStrings(getClosedAt(right), getClosedAt(left));
-const compareByDate = (left: Task, right: Task) =>
-  compareStrings(left.scheduledDate ?? '', right.scheduledDate ?? '') ||
-  compareBySortIndex(left, right);
 
 const COMPARATORS: Record<SectionName, (left: Task, right: Task) => number> = {
   inbox: compareNewestFirst,
   today: compareBySortIndex,
-  upcoming: compareByDate,
+  upcoming: compareByScheduledDate,
   someday: compareBySortIndex,
   done: compareLatestClosedFirst,
   dropped: compareLatestClosedFirst,

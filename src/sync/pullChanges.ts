@@ -4,7 +4,12 @@ import {
   EMPTY_COLLECTIONS,
 } from '../domain/confirmedState';
 import { estimateClockOffset } from '../domain/estimateClockOffset';
-import { selectConfirmedState, selectIsOffline } from '../redux/selectors';
+import { reuseIfEqual } from '../domain/reuseIfEqual';
+import {
+  selectConfirmedState,
+  selectIsOffline,
+  selectTaskById,
+} from '../redux/selectors';
 import { confirmedStateReplaced } from '../redux/slices/entitiesSlice';
 import { getErrorCode } from '../services/api/ApiError';
 import { fetchChanges } from '../services/api/syncApi';
@@ -33,7 +38,11 @@ async function fetchAllPages(
       requestTimeMs,
       responseTimeMs: clock.now(),
     });
-    state = { ...applyPullResponse(state, page), clockOffsetMs };
+    // The server's copy of this device's own edit is already on screen.
+    const tasks = page.tasks.map(task =>
+      reuseIfEqual(selectTaskById(store.getState(), task.id), task),
+    );
+    state = { ...applyPullResponse(state, { ...page, tasks }), clockOffsetMs };
     if (!page.hasMore) {
       return state;
     }

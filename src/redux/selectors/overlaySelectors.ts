@@ -13,6 +13,7 @@ import {
   detachFromProject,
 } from '../../domain/applyMutation';
 import type { TypedMutation } from '../../domain/mutation';
+import { reuseIfEqual } from '../../domain/reuseIfEqual';
 import type { Task, User } from '../../services/generated';
 import type { RootState } from '../store';
 import { createListSelector } from './createListSelector';
@@ -54,7 +55,7 @@ function createOverlaySelector<Entity extends { id: string }>(
         const current = entities.get(mutation.targetId);
         const updated = applyMutationMemoized(current, mutation, user);
         if (updated) {
-          entities.set(mutation.targetId, updated);
+          entities.set(mutation.targetId, reuseIfEqual(current, updated));
         } else {
           entities.delete(mutation.targetId);
         }

@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { addDays, toLocalDate } from '../../domain/calendarDate';
 import {
   compareBySortIndex,
@@ -28,7 +26,7 @@ export const selectTaskById = (
   taskId === null ? undefined : selectTasksById(state).get(taskId);
 
 /** Every task that the user can read, in no particular order. */
-export const selectTasks = createSelector([selectTasksById], tasks =>
+export const selectTasks = createListSelector([selectTasksById], tasks =>
   Array.from(tasks.values()),
 );
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { projectDays } from '../../domain/projectDays';
+import { compareBySortIndex } from '../../domain/taskOrder';
 import type { WidgetSnapshot } from '../../services/CaptureServices';
 import { createListSelector } from './createListSelector';
 import { selectToday } from './deviceSelectors';
@@ -16,12 +17,14 @@ const selectScheduledTasks = createListSelector(
 export const selectWidgetSnapshot = createSelector(
   [selectScheduledTasks, selectToday],
   (tasks, today): WidgetSnapshot => ({
-    days: projectDays(tasks, today).map(({ date, todayTasks }) => ({
-      date,
-      count: todayTasks.length,
-      tasks: todayTasks
-        .slice(0, WIDGET_TASK_COUNT)
-        .map(({ id, title }) => ({ id, title })),
-    })),
+    days: projectDays([...tasks].sort(compareBySortIndex), today).map(
+      ({ date, todayTasks }) => ({
+        date,
+        count: todayTasks.length,
+        tasks: todayTasks
+          .slice(0, WIDGET_TASK_COUNT)
+          .map(({ id, title }) => ({ id, title })),
+      }),
+    ),
   }),
 );

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
   type ConfirmedState,
@@ -29,7 +29,8 @@ export const entitiesSlice = createSlice({
       state.pendingMutations = [];
     },
     confirmedStateReplaced(state, action: PayloadAction<ConfirmedState>) {
-      state.confirmed = action.payload;
+      // Immer would otherwise visit and freeze every task.
+      state.confirmed = freeze(action.payload);
     },
     mutationsEnqueued(state, action: PayloadAction<PendingMutation[]>) {
       action.payload.forEach(mutation => state.pendingMutations.push(mutation));

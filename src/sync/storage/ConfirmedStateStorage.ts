@@ -36,6 +36,7 @@ export async function clearConfirmedState(
 export class ConfirmedStateStorage {
   // What this instance last read from or wrote to storage.
   private manifestJson: string | null = null;
+  private collections: EntityCollections | null = null;
   private chunks: ChunksByCollection = {
     tasks: [],
     projects: [],
@@ -60,13 +61,13 @@ export class ConfirmedStateStorage {
     ]);
     this.manifestJson = manifestJson;
     this.chunks = { tasks, projects, tags, focusSessions };
-    return {
-      ...metadata,
+    this.collections = {
       tasks: tasks.flat(),
       projects: projects.flat(),
       tags: tags.flat(),
       focusSessions: focusSessions.flat(),
     };
+    return { ...metadata, ...this.collections };
   }
 
   /** Writes the changed chunks and the cursor atomically. Resolves with whether anything changed. */
@@ -77,7 +78,9 @@ export class ConfirmedStateStorage {
     const entries: Record<string, string> = {};
 
     for (const name of COLLECTION_NAMES) {
-      chunks[name] = updateChunks(this.chunks[name], state[name]);
+      if (state[name] !== this.collections?.[name]) {
+        chunks[name] = updateChunks(this.chunks[name], state[name]);
+      }
       manifest.chunkCounts[name] = chunks[name].length;
       chunks[name].forEach((chunk, index) => {
         const storedChunk = this.chunks[name][index];
@@ -95,6 +98,7 @@ export class ConfirmedStateStorage {
     }
     await this.storage.setMany({ ...entries, [MANIFEST_KEY]: manifestJson });
     this.manifestJson = manifestJson;
+    this.collections = state;
     this.chunks = chunks;
     return true;
   }
