@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { startAppRuntime } from '../src/runtime/startAppRuntime';
 import type { PlatformServices } from '../src/services/PlatformServices';
@@ -9,6 +10,8 @@ export function mountApp(services: PlatformServices): void {
   if (!container) {
     throw new Error('index.html has no element with id "root"');
   }
+  // Without this a browser keeps painting the other tabs, and the Tab key reaches their controls.
+  enableScreens();
   const runtime = startAppRuntime(services);
   const setDocumentLanguage = (language: string) => {
     document.documentElement.lang = language;

@@ -10,6 +10,7 @@ import { TodayScreen } from '../screens/Today/TodayScreen';
 import { renderListLayout } from './ListLayout/ListLayout';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar/TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -20,7 +21,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={renderListLayout}
+      screenLayout={props => (
+        <TabStoreProvider>{renderListLayout(props)}</TabStoreProvider>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={props => !isWide && <TabBar {...props} />}
     >

@@ -3,26 +3,23 @@ import { MonthCalendar } from '../pickers/MonthCalendar';
 import { InputDateTimeRow } from '../pickers/InputDateTimeRow';
 import { createPointerClaim } from './createPointerClaim';
 
+const isModalOpen = () =>
+  document.querySelector('[aria-modal="true"]') !== null;
+
 function subscribeToKeys(listener: (key: string) => boolean): () => void {
   const handleKeyDown = (event: KeyboardEvent) => {
     const { target, key } = event;
-    if (
-      event.ctrlKey ||
-      event.metaKey ||
-      event.altKey ||
-      event.isComposing ||
-      document.querySelector('[aria-modal="true"]')
-    ) {
+    if (event.ctrlKey || event.metaKey || event.altKey || event.isComposing) {
       return;
     }
     if (
       target instanceof HTMLInputElement ||
       target instanceof HTMLTextAreaElement
     ) {
-      if (key === 'Escape') {
+      if (key === 'Escape' && !isModalOpen()) {
         target.blur();
       }
-    } else if (!event.repeat && listener(key)) {
+    } else if (!event.repeat && !isModalOpen() && listener(key)) {
       event.preventDefault();
       event.stopImmediatePropagation();
     }
