@@ -19,6 +19,14 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return dayjs(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
 }
 
+/** Returns the ISO 8601 instants at which `date` and the next day start in the device's timezone. */
+export function getDayRange(date: CalendarDate): [start: string, end: string] {
+  return [
+    toLocalDate(date).toISOString(),
+    toLocalDate(addDays(date, 1)).toISOString(),
+  ];
+}
+
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getIsoWeekday(date: CalendarDate): number {
   return dayjs(date).day() || 7;

@@ -2,7 +2,7 @@
 // would overwrite a pause made on an offline device.
 
 import type { FocusPhase, FocusSession } from '../services/generated';
-import { addDays, toLocalDate, type CalendarDate } from './calendarDate';
+import { getDayRange, type CalendarDate } from './calendarDate';
 
 export const BLOCKS_PER_CYCLE = 4;
 
@@ -42,7 +42,7 @@ function buildWaitingTimer(
 }
 
 /** Never exceeds `durationSec`, even if a device whose clock is ahead set `endsAt`. */
-export function getRemainingSec(session: FocusSession, nowMs: number): number {
+function getRemainingSec(session: FocusSession, nowMs: number): number {
   if (session.state !== 'running' || session.endsAt === null) {
     return session.remainingSec;
   }
@@ -114,8 +114,7 @@ export function sumFocusedMinutes(
   date: CalendarDate,
   nowMs: number,
 ): number {
-  const dayStart = toLocalDate(date).toISOString();
-  const dayEnd = toLocalDate(addDays(date, 1)).toISOString();
+  const [dayStart, dayEnd] = getDayRange(date);
   const focusedSec = sessions
     .filter(({ startedAt }) => startedAt >= dayStart && startedAt < dayEnd)
     .filter(({ phase }) => phase === 'focus')

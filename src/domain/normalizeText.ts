@@ -1,7 +1,7 @@
 import type { TaskFields } from '../services/generated';
 
 /** Removes NUL and lone surrogates, which the server cannot store. */
-export function removeUnstorableCharacters(text: string): string {
+function removeUnstorableCharacters(text: string): string {
   return text.replaceAll('\0', '').replace(/[\uD800-\uDFFF]/gu, '');
 }
 

@@ -1,10 +1,9 @@
 // Each function returns the fields that one user action sets, and no others: the server
 // merges per field, so an extra field would overwrite an edit from another device.
 
-import dayjs from 'dayjs';
-
 import type { Task, TaskFields } from '../services/generated';
 import { type CalendarDate, toCalendarDate, toLocalDate } from './calendarDate';
+import { toClockTime } from './reminderTimes';
 import { isCarriedOver } from './taskRules';
 
 /** Returns the reminder at the same wall-clock time on `date`, or null if it does not move. */
@@ -24,7 +23,7 @@ function moveReminder(
   if (!isOnPreviousDate || reminderDate === date) {
     return null;
   }
-  const moved = toLocalDate(date, dayjs(task.reminderAt).format('HH:mm'));
+  const moved = toLocalDate(date, toClockTime(task.reminderAt));
   return moved.getTime() > nowMs ? moved.toISOString() : null;
 }
 

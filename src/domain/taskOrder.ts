@@ -21,6 +21,12 @@ export function compareNewestFirst(left: Task, right: Task): number {
   return compareOldestFirst(right, left);
 }
 
+const getClosedAt = (task: Task) => task.completedAt ?? task.droppedAt ?? '';
+
+export function compareLatestClosedFirst(left: Task, right: Task): number {
+  return compareStrings(getClosedAt(right), getClosedAt(left));
+}
+
 export function compareBySortIndex(left: Task, right: Task): number {
   return left.sortIndex - right.sortIndex || compareStrings(left.id, right.id);
 }
@@ -33,7 +39,7 @@ export function compareByScheduledDate(left: Task, right: Task): number {
 }
 
 /** An undefined neighbour means the start or the end of the list. */
-export function getSortIndexBetween(
+function getSortIndexBetween(
   previous: number | undefined,
   next: number | undefined,
 ): number {

@@ -3,8 +3,8 @@ import type { CalendarDate } from './calendarDate';
 import {
   compareByScheduledDate,
   compareBySortIndex,
+  compareLatestClosedFirst,
   compareNewestFirst,
-  compareStrings,
 } from './taskOrder';
 import { isTodayTask } from './taskRules';
 
@@ -19,10 +19,6 @@ const SECTION_NAMES = [
 
 export type SectionName = (typeof SECTION_NAMES)[number];
 export type TaskSection = { name: SectionName; tasks: Task[] };
-
-const getClosedAt = (task: Task) => task.completedAt ?? task.droppedAt ?? '';
-const compareLatestClosedFirst = (left: Task, right: Task) =>
-  compareStrings(getClosedAt(right), getClosedAt(left));
 
 const COMPARATORS: Record<SectionName, (left: Task, right: Task) => number> = {
   inbox: compareNewestFirst,

@@ -1,7 +1,7 @@
 import type { PlannedNotification, ReminderAction } from './Scheduler';
 
 /** A pressed button whose edit is not in the mutation queue yet. */
-export interface QueuedAction {
+export interface QueuedReminderAction {
   action: ReminderAction;
   taskId: string;
   occurrenceKey: string;
@@ -16,7 +16,7 @@ export interface DeliveryLog {
   scheduled: PlannedNotification[];
   /** When each occurrence key was first seen as delivered. */
   deliveredAtMsByKey: Record<string, number>;
-  queuedActions: QueuedAction[];
+  queuedActions: QueuedReminderAction[];
 }
 
 /** Exceeds the 24 hours of a late reminder plus the largest timezone change. */

@@ -3,19 +3,16 @@ import { getResponsibleUserId, isOpenTask } from '../domain/taskRules';
 import {
   selectCurrentUser,
   selectDeviceId,
-  selectFocusSessions,
   selectIsOffline,
+  selectOpenTasks,
   selectPendingMutations,
   selectProjectById,
   selectTaskById,
 } from '../redux/selectors';
+import { selectLatestFocusSession } from '../redux/selectors/focusSelectors';
 import type { RootState } from '../redux/store';
 import type { FocusSession, Project, Task, User } from '../services/generated';
-import {
-  selectOpenTasks,
-  selectReminders,
-  type Reminder,
-} from './reminderSelectors';
+import { selectReminders, type Reminder } from './reminderSelectors';
 
 interface Environment {
   t: TFunction;
@@ -56,7 +53,7 @@ export function getNotificationState(
     isOffline: selectIsOffline(state),
     openTasks: selectOpenTasks(state),
     reminders: selectReminders(state),
-    focusSession: selectFocusSessions(state)[0],
+    focusSession: selectLatestFocusSession(state),
     getOpenTask(taskId) {
       const task = selectTaskById(state, taskId);
       return task && isOpenTask(task) && getResponsibleUserId(task) === user.id

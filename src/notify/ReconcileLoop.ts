@@ -1,24 +1,32 @@
 import type { DeviceReport } from '../services/generated';
-import { Mutex } from '../services/Mutex';
+import { SerialLoop } from '../services/SerialLoop';
 import type { NotifierDependencies } from './Notifier';
 import type { ReconcileOutcome, ScheduleManager } from './ScheduleManager';
 
-/** Advances the seven-day projection, and retries a failed run. */
+/** Advances the seven-day forecast, and retries a failed run. */
 const MAX_RUN_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Decides when to reconcile and when to sync. No method rejects. */
 export class ReconcileLoop {
-  private readonly mutex = new Mutex();
-  private nextRun: Promise<ReconcileOutcome | null> | null = null;
+  private readonly loop: SerialLoop<ReconcileOutcome | null>;
   private lastRun: Promise<ReconcileOutcome | null> = Promise.resolve(null);
   private providedReportJson: string | null = null;
-  private cancelTimeout: (() => void) | null = null;
-  private isStopped = false;
 
   constructor(
     private readonly dependencies: NotifierDependencies,
     private readonly manager: ScheduleManager,
-  ) {}
+  ) {
+    const { clock } = dependencies.services;
+    this.loop = new SerialLoop(clock, {
+      runOnce: () => this.runOnce(),
+      stoppedResult: null,
+      getDelayMs: outcome =>
+        Math.min(
+          (outcome?.nextRunAtMs ?? Infinity) - clock.now(),
+          MAX_RUN_INTERVAL_MS,
+        ),
+    });
+  }
 
   /** Reconciles, then syncs if the report changed or a decision needs the server's state. */
   async refreshSchedule(): Promise<void> {
@@ -49,19 +57,12 @@ export class ReconcileLoop {
 
   /** Resolves after a run that starts after this call. Calls before that start share the run. */
   reconcile(): Promise<ReconcileOutcome | null> {
-    this.nextRun ??= this.mutex.runExclusive(async () => {
-      this.nextRun = null;
-      const outcome = this.isStopped ? null : await this.runOnce();
-      this.scheduleNextRun(outcome?.nextRunAtMs ?? Infinity);
-      return outcome;
-    });
-    this.lastRun = this.nextRun;
-    return this.nextRun;
+    this.lastRun = this.loop.requestRun();
+    return this.lastRun;
   }
 
   stop(): void {
-    this.isStopped = true;
-    this.cancelTimeout?.();
+    this.loop.stop();
   }
 
   private async runOnce(): Promise<ReconcileOutcome | null> {
@@ -81,17 +82,5 @@ export class ReconcileLoop {
       outcome !== null &&
       JSON.stringify(outcome.report) !== this.providedReportJson
     );
-  }
-
-  private scheduleNextRun(runAtMs: number): void {
-    const { clock } = this.dependencies.services;
-    this.cancelTimeout?.();
-    if (!this.isStopped) {
-      const delayMs = Math.min(runAtMs - clock.now(), MAX_RUN_INTERVAL_MS);
-      this.cancelTimeout = clock.setTimeout(
-        () => this.refreshSchedule(),
-        delayMs,
-      );
-    }
   }
 }

@@ -1,12 +1,12 @@
 import { selectSessionStatus } from '../redux/selectors';
 import type { DeviceReport } from '../services/generated';
-import { applyQueuedActions } from './applyQueuedActions';
+import { applyReminderActions } from './applyReminderActions';
 import { buildDeviceReport } from './buildDeviceReport';
 import { clearNotifications } from './clearNotifications';
 import {
   addDeliveredKeys,
   type DeliveryLog,
-  type QueuedAction,
+  type QueuedReminderAction,
 } from './DeliveryLog';
 import { DeliveryLogStorage } from './DeliveryLogStorage';
 import { getSchedulerLabels } from './getSchedulerLabels';
@@ -81,7 +81,7 @@ export class ScheduleManager {
     });
   }
 
-  queueAction(action: QueuedAction): Promise<void> {
+  queueAction(action: QueuedReminderAction): Promise<void> {
     return this.updateLog(({ system: { log } }) => ({
       ...log,
       queuedActions: [...log.queuedActions, action],
@@ -131,7 +131,7 @@ export class ScheduleManager {
       return log;
     }
     const queuedActions = this.dependencies.store.dispatch(
-      applyQueuedActions(log.queuedActions, state),
+      applyReminderActions(log.queuedActions, state),
     );
     await this.dependencies.waitUntilPersisted();
     await this.logStorage.saveLog({ ...log, queuedActions });

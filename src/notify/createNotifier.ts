@@ -2,13 +2,15 @@ import { observeStore } from '../redux/observeStore';
 import {
   selectCurrentUser,
   selectDeviceId,
-  selectFocusSessions,
   selectIsOffline,
+  selectOpenTasks,
   selectProjectsById,
   selectSessionStatus,
   selectToday,
 } from '../redux/selectors';
+import { selectLatestFocusSession } from '../redux/selectors/focusSelectors';
 import { subscribeToResume } from '../runtime/subscribeToResume';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import { claimPromptTopic } from './claimPromptTopic';
 import { createEventHandlers } from './createEventHandlers';
 import type { Notifier, NotifierDependencies } from './Notifier';
@@ -19,7 +21,6 @@ import {
 import { planTestReminder } from './planNotifications';
 import { PushRegistrar } from './PushRegistrar';
 import { ReconcileLoop } from './ReconcileLoop';
-import { selectOpenTasks } from './reminderSelectors';
 import { ScheduleManager } from './ScheduleManager';
 import { startHandOffAlerts } from './startHandOffAlerts';
 
@@ -29,7 +30,7 @@ const SCHEDULE_INPUT_SELECTORS = [
   selectCurrentUser,
   selectOpenTasks,
   selectProjectsById,
-  selectFocusSessions,
+  selectLatestFocusSession,
   selectToday,
   selectIsOffline,
 ];
@@ -62,7 +63,7 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
   }
 
   i18n.on('languageChanged', refreshSchedule);
-  const stopFunctions = [
+  const subscriptions = [
     () => i18n.off('languageChanged', refreshSchedule),
     () => loop.stop(),
     ...SCHEDULE_INPUT_SELECTORS.map(selector =>
@@ -98,6 +99,6 @@ export function createNotifier(dependencies: NotifierDependencies): Notifier {
     },
     scheduleTestReminder: () =>
       scheduler.schedule(planTestReminder(i18n.t, services.clock.now())),
-    stop: () => stopFunctions.forEach(stop => stop()),
+    stop: combineSubscriptions(subscriptions),
   };
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { toCalendarDate, toLocalDate } from '../domain/calendarDate';
-import { projectDays } from '../domain/projectDays';
+import { forecastDays } from '../domain/forecastDays';
 import type { NotificationState } from './NotificationState';
 import {
   getFocusEndId,
@@ -11,7 +11,7 @@ import {
 import type { PlannedNotification } from './Scheduler';
 
 /** iOS keeps 64 requests: these, 7 summaries, the focus end and a test reminder. */
-export const MAX_LOCAL_REMINDERS = 50;
+const MAX_LOCAL_REMINDERS = 50;
 /** Long enough to lock the phone. */
 export const TEST_REMINDER_DELAY_SEC = 5;
 
@@ -45,7 +45,7 @@ function listSummaries(
   if (!user.summaryEnabled) {
     return [];
   }
-  return projectDays(openTasks, toCalendarDate(nowMs))
+  return forecastDays(openTasks, toCalendarDate(nowMs))
     .filter(day => day.todayTasks.length > 0 || day.inboxCount > 0)
     .map(({ date, todayTasks, inboxCount }) => ({
       kind: 'summary',

@@ -1,5 +1,4 @@
-import { isOpenTask } from '../domain/taskRules';
-import { createListSelector, selectResponsibleTasks } from '../redux/selectors';
+import { createListSelector, selectOpenTasks } from '../redux/selectors';
 import type { Task } from '../services/generated';
 import { toFireAtMs } from './occurrenceKey';
 
@@ -15,11 +14,6 @@ function getReminders(task: Task): Reminder[] {
     ? []
     : [{ task, reminderAt, fireAtMs: toFireAtMs(reminderAt) }];
 }
-
-export const selectOpenTasks = createListSelector(
-  [selectResponsibleTasks],
-  tasks => tasks.filter(isOpenTask),
-);
 
 /** Keeps its identity when a task without a reminder is edited, so such an edit parses no dates. */
 const selectTasksWithReminder = createListSelector([selectOpenTasks], tasks =>

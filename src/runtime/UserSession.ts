@@ -6,7 +6,9 @@ import { offlineChanged } from '../redux/slices/syncSlice';
 import type { AppStore } from '../redux/store';
 import type { ApiClient } from '../services/api/createApiClient';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
+import type { SerialLoop } from '../services/SerialLoop';
 import { createSessionStore } from '../sync/createSessionStore';
+import { createSyncLoop } from '../sync/createSyncLoop';
 import {
   DeviceReporter,
   type DeviceReportProvider,
@@ -17,7 +19,6 @@ import { getUserNamespaces } from '../sync/storage/namespaces';
 import { OrderedStorage } from '../sync/storage/OrderedStorage';
 import type { StoredSession } from '../sync/storage/sessionStorage';
 import { syncDeviceLocale } from '../sync/syncDeviceLocale';
-import { SyncLoop } from '../sync/SyncLoop';
 import { SyncPersistence } from '../sync/SyncPersistence';
 import { DraftPersistence } from './DraftPersistence';
 import { subscribeToResume } from './subscribeToResume';
@@ -33,7 +34,7 @@ export interface SessionDependencies {
 /** Connects the store to storage and to the server for one signed-in user. */
 export class UserSession {
   readonly persistence: SyncPersistence;
-  readonly syncLoop: SyncLoop;
+  readonly syncLoop: SerialLoop<boolean>;
   readonly userStorage: OrderedStorage;
   private readonly liveUpdates: LiveUpdates;
   private readonly draftPersistence: DraftPersistence;
@@ -63,14 +64,14 @@ export class UserSession {
       namespaces.drafts,
       this.persistence,
     );
-    this.syncLoop = new SyncLoop(services.clock, () =>
+    this.syncLoop = createSyncLoop(services.clock, () =>
       runSyncCycle(context).catch(error => {
         this.logError(error);
         return false;
       }),
     );
     this.liveUpdates = new LiveUpdates(services, token, () =>
-      this.syncLoop.syncNow(),
+      this.syncLoop.requestRun(),
     );
   }
 
@@ -93,7 +94,7 @@ export class UserSession {
       observeStore(store, selectUnsentCount, (count, previousCount) => {
         saveQueue();
         if (count > previousCount) {
-          this.syncLoop.syncNow();
+          this.syncLoop.requestRun();
         }
       }),
       observeStore(store, selectRejections, saveQueue),
@@ -133,7 +134,7 @@ export class UserSession {
       this.logError,
     );
     this.liveUpdates.connect();
-    this.syncLoop.syncNow();
+    this.syncLoop.requestRun();
   }
 
   /** Operations in progress when the session stops are expected to fail. */

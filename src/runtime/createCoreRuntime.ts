@@ -3,6 +3,7 @@ import { observeStore } from '../redux/observeStore';
 import { selectToken } from '../redux/selectors';
 import { type AppStore, createStore } from '../redux/store';
 import { createApiClient } from '../services/api/createApiClient';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { CoreServices, ItemStorage } from '../services/CoreServices';
 import type { DeviceReportProvider } from '../sync/DeviceReporter';
 import type { CoreRuntime } from './CoreRuntime';
@@ -29,7 +30,7 @@ export function createCoreRuntime(services: CoreServices): CoreRuntime {
     services.logError('Writing to storage failed', error);
   async function syncNow(): Promise<boolean> {
     await loader.firstAttempt;
-    return sessions.getSession()?.syncLoop.syncNow() ?? false;
+    return sessions.getSession()?.syncLoop.requestRun() ?? false;
   }
 
   const drafts = new DraftStore();
@@ -57,7 +58,7 @@ export function createCoreRuntime(services: CoreServices): CoreRuntime {
     await preferences.loadPreferences();
     await sessions.restoreSession();
   });
-  const stopFunctions = [
+  const subscriptions = [
     loader.stop,
     () => sessions.stop(),
     startDateUpdates(services, store),
@@ -80,6 +81,6 @@ export function createCoreRuntime(services: CoreServices): CoreRuntime {
     setDeviceReportProvider(provider) {
       deviceReportProvider = provider;
     },
-    stop: () => stopFunctions.forEach(stop => stop()),
+    stop: combineSubscriptions(subscriptions),
   };
 }

@@ -7,6 +7,7 @@ import {
 import type { RootState } from '../redux/store';
 import { applyQueuedAction } from '../redux/thunks/applyQueuedAction';
 import type { ActionQueue, CaptureServices } from '../services/CaptureServices';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
 import { Mutex } from '../services/Mutex';
 import type { CoreRuntime } from './CoreRuntime';
@@ -58,5 +59,5 @@ export function startActionQueue(
     subscribeToResume(services, requestDrain),
   ];
   requestDrain();
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

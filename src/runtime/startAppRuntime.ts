@@ -2,6 +2,7 @@ import { applyDeviceLanguage, createI18n } from '../i18n/createI18n';
 import { createNotifier } from '../notify/createNotifier';
 import { observeStore } from '../redux/observeStore';
 import { selectUserId } from '../redux/selectors';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { PlatformServices } from '../services/PlatformServices';
 import type { AppRuntime } from './AppRuntime';
 import { createCoreRuntime } from './createCoreRuntime';
@@ -17,7 +18,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
   const links = new LinkQueue();
   const notifier = createNotifier({ ...core, services, i18n, links });
 
-  const stopFunctions = [
+  const subscriptions = [
     services.subscribeToLinks(url => links.openUrl(url)),
     services.appState.subscribe(() =>
       applyDeviceLanguage(i18n, services.deviceLocale),
@@ -40,6 +41,6 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
     i18n,
     links,
     notifier,
-    stop: () => stopFunctions.forEach(stop => stop()),
+    stop: combineSubscriptions(subscriptions),
   };
 }

@@ -8,6 +8,7 @@ import {
   selectLinkedTask,
 } from '../redux/selectors/focusSelectors';
 import type { RootState } from '../redux/store';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
 import type { FocusServices } from '../services/FocusServices';
 import { Mutex } from '../services/Mutex';
@@ -74,5 +75,5 @@ export function startLockScreenUpdates(
     () => cancelEndTimeout?.(),
   ];
   updateLockScreen();
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

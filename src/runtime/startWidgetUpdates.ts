@@ -3,6 +3,7 @@ import { selectSessionStatus } from '../redux/selectors';
 import { selectWidgetSnapshot } from '../redux/selectors/widgetSelectors';
 import type { AppStore } from '../redux/store';
 import type { CaptureServices } from '../services/CaptureServices';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
 
 /** Keeps the home-screen widget equal to the store. Writes at once: the process may be suspended next. */
@@ -39,5 +40,5 @@ export function startWidgetUpdates(
     observeStore(store, selectWidgetSnapshot, updateWidget),
   ];
   updateWidget();
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

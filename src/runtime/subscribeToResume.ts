@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { CoreServices, Unsubscribe } from '../services/CoreServices';
 
 /** Calls `listener` when the app returns to the foreground or the network reconnects. */
@@ -12,5 +13,5 @@ export function subscribeToResume(
       }
     }),
   );
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

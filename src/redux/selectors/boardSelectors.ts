@@ -10,7 +10,7 @@ import { getHorizonBoundaries } from '../../domain/horizon';
 import type { RootState } from '../store';
 import { createListSelector } from './createListSelector';
 import { selectToday } from './deviceSelectors';
-import { selectResponsibleTasks } from './taskSelectors';
+import { selectOpenTasks } from './taskSelectors';
 
 export const selectHorizonBoundaries = createSelector(
   [selectToday],
@@ -20,7 +20,7 @@ export const selectHorizonBoundaries = createSelector(
 /** Each column has its own selectors, so an edit sorts only the columns that it changes. */
 function createColumnSelectors(columnId: ColumnId) {
   const selectTasks = createListSelector(
-    [selectResponsibleTasks, selectHorizonBoundaries],
+    [selectOpenTasks, selectHorizonBoundaries],
     (tasks, boundaries) =>
       tasks.filter(task => getColumnId(task, boundaries) === columnId),
   );

@@ -6,7 +6,7 @@ import { createListSelector } from './createListSelector';
 import { selectToday } from './deviceSelectors';
 import { selectFocusSessions } from './entitySelectors';
 import {
-  selectResponsibleTasks,
+  selectOpenTasks,
   selectTaskById,
   selectTodayTasks,
 } from './taskSelectors';
@@ -24,11 +24,9 @@ export function selectLinkedTask(state: RootState): Task | undefined {
 
 /** Today's tasks in their order, then the other open tasks, newest first. */
 export const selectLinkableTasks = createListSelector(
-  [selectTodayTasks, selectResponsibleTasks, selectToday],
+  [selectTodayTasks, selectOpenTasks, selectToday],
   (todayTasks, tasks, today) => [
     ...todayTasks,
-    ...tasks
-      .filter(task => isOpenTask(task) && !isTodayTask(task, today))
-      .sort(compareNewestFirst),
+    ...tasks.filter(task => !isTodayTask(task, today)).sort(compareNewestFirst),
   ],
 );

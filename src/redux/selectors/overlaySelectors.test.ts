@@ -9,6 +9,7 @@ import {
 import { flushPromises } from '../../../test/flushPromises';
 import { startCoreRuntime } from '../../../test/startCoreRuntime';
 import {
+  completeTask,
   createTask,
   deleteProject,
   deleteTask,
@@ -96,6 +97,22 @@ describe('object identity', () => {
 
     expect(selectTaskById(getState(), task.id)).toBe(confirmedTask);
   });
+
+  it.each([
+    ['capture', createTask({ title: 'Buy paint', tagNames: ['errand'] })],
+    ['update', completeTask(task.id)],
+  ])(
+    'of the task list survives the sync of its own %s',
+    async (_name, edit) => {
+      const { dispatch, getState } = await startCoreRuntime({ tasks: [task] });
+      dispatch(edit);
+      const editedTasks = selectTasks(getState());
+
+      await flushPromises();
+
+      expect(selectTasks(getState())).toBe(editedTasks);
+    },
+  );
 
   it('of the project list survives a capture', async () => {
     const { dispatch, getState } = await startCoreRuntime({

@@ -1,13 +1,14 @@
-import { addDays, toLocalDate } from '../../domain/calendarDate';
+import { getDayRange } from '../../domain/calendarDate';
 import {
   compareBySortIndex,
+  compareLatestClosedFirst,
   compareNewestFirst,
-  compareStrings,
 } from '../../domain/taskOrder';
 import {
   getResponsibleUserId,
   isCarriedOver,
   isInboxTask,
+  isOpenTask,
   isTodayTask,
 } from '../../domain/taskRules';
 import type { Task } from '../../services/generated';
@@ -37,10 +38,15 @@ export const selectResponsibleTasks = createListSelector(
     tasks.filter(task => getResponsibleUserId(task) === userId),
 );
 
-/** Newest first. */
-export const selectInboxTasks = createListSelector(
+/** The open tasks that the user is responsible for. */
+export const selectOpenTasks = createListSelector(
   [selectResponsibleTasks],
-  tasks => tasks.filter(isInboxTask).sort(compareNewestFirst),
+  tasks => tasks.filter(isOpenTask),
+);
+
+/** Newest first. */
+export const selectInboxTasks = createListSelector([selectOpenTasks], tasks =>
+  tasks.filter(isInboxTask).sort(compareNewestFirst),
 );
 
 export const selectInboxTaskIds = createListSelector(
@@ -53,7 +59,7 @@ export const selectInboxCount = (state: RootState): number =>
 
 /** In the user's order, carried-over tasks included. */
 export const selectTodayTasks = createListSelector(
-  [selectResponsibleTasks, selectToday],
+  [selectOpenTasks, selectToday],
   (tasks, today) =>
     tasks.filter(task => isTodayTask(task, today)).sort(compareBySortIndex),
 );
@@ -72,15 +78,11 @@ export const selectCarriedOverTaskIds = createListSelector(
 export const selectDoneTodayTaskIds = createListSelector(
   [selectResponsibleTasks, selectToday],
   (tasks, today) => {
-    const dayStart = toLocalDate(today).toISOString();
-    const dayEnd = toLocalDate(addDays(today, 1)).toISOString();
+    const [dayStart, dayEnd] = getDayRange(today);
     const doneTasks = tasks.filter(
       ({ completedAt }) =>
         completedAt !== null && completedAt >= dayStart && completedAt < dayEnd,
     );
-    doneTasks.sort((left, right) =>
-      compareStrings(right.completedAt ?? '', left.completedAt ?? ''),
-    );
-    return getIds(doneTasks);
+    return getIds(doneTasks.sort(compareLatestClosedFirst));
   },
 );

@@ -2,9 +2,9 @@ import type { Task } from '../services/generated';
 import { addDays, type CalendarDate } from './calendarDate';
 import { isInboxTask, isTodayTask } from './taskRules';
 
-export const PROJECTED_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 
-export interface ProjectedDay {
+export interface DayForecast {
   date: CalendarDate;
   /** In their given order, carried-over tasks included. */
   todayTasks: Task[];
@@ -15,15 +15,15 @@ export interface ProjectedDay {
  * Returns what Today and the Inbox hold on `today` and the next six days if nothing is edited.
  * `tasks` are those that the user is responsible for.
  */
-export function projectDays(
+export function forecastDays(
   tasks: readonly Task[],
   today: CalendarDate,
-): ProjectedDay[] {
-  const lastDate = addDays(today, PROJECTED_DAY_COUNT - 1);
+): DayForecast[] {
+  const lastDate = addDays(today, FORECAST_DAY_COUNT - 1);
   const inboxCount = tasks.filter(isInboxTask).length;
   const dueTasks = tasks.filter(task => isTodayTask(task, lastDate));
 
-  return Array.from({ length: PROJECTED_DAY_COUNT }, (_, dayIndex) => {
+  return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => {
     const date = addDays(today, dayIndex);
     return {
       date,

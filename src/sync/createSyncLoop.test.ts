@@ -1,6 +1,6 @@
 import { flushPromises } from '../../test/flushPromises';
 import { FakeClock } from '../../test/services/FakeClock';
-import { SyncLoop } from './SyncLoop';
+import { createSyncLoop } from './createSyncLoop';
 
 /** Runs a loop for `durationSec` and returns the second at which each cycle started. */
 async function recordCycleTimes(
@@ -9,11 +9,11 @@ async function recordCycleTimes(
 ) {
   const clock = new FakeClock(0);
   const cycleTimesSec: number[] = [];
-  const loop = new SyncLoop(clock, async () => {
+  const loop = createSyncLoop(clock, async () => {
     cycleTimesSec.push(clock.now() / 1000);
     return isSuccessful(clock.now() / 1000);
   });
-  await loop.syncNow();
+  await loop.requestRun();
   for (let second = 0; second < durationSec; second++) {
     clock.advanceBy(1000);
     await flushPromises();
@@ -39,21 +39,21 @@ it('polls every minute', async () => {
 
 it('answers all requests made during a cycle with one more cycle', async () => {
   const runCycle = jest.fn(() => flushPromises().then(() => true));
-  const loop = new SyncLoop(new FakeClock(), runCycle);
-  loop.syncNow();
+  const loop = createSyncLoop(new FakeClock(), runCycle);
+  loop.requestRun();
   await Promise.resolve();
 
-  await Promise.all([loop.syncNow(), loop.syncNow(), loop.syncNow()]);
+  await Promise.all([loop.requestRun(), loop.requestRun(), loop.requestRun()]);
 
   expect(runCycle).toHaveBeenCalledTimes(2);
 });
 
 it('runs no cycle after it is stopped', async () => {
   const runCycle = jest.fn(async () => true);
-  const loop = new SyncLoop(new FakeClock(), runCycle);
+  const loop = createSyncLoop(new FakeClock(), runCycle);
 
   loop.stop();
-  await loop.syncNow();
+  await loop.requestRun();
 
   expect(runCycle).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import { getSnoozeFields, getTomorrowFields } from '../domain/reminderTimes';
 import type { AppThunk } from '../redux/store';
 import { completeTask, editTasks } from '../redux/thunks';
-import type { QueuedAction } from './DeliveryLog';
+import type { QueuedReminderAction } from './DeliveryLog';
 import type { NotificationState } from './NotificationState';
 import { getOccurrenceKey } from './occurrenceKey';
 
@@ -9,7 +9,7 @@ function getEdit({
   action,
   taskId,
   pressedAtMs,
-}: QueuedAction): AppThunk<unknown> {
+}: QueuedReminderAction): AppThunk<unknown> {
   switch (action) {
     case 'done':
       return completeTask(taskId);
@@ -22,7 +22,7 @@ function getEdit({
 
 /** A push can alert for a task, or a version of it, that this device has not pulled. */
 function requiresSync(
-  { action, taskId, occurrenceKey, pressedAtMs }: QueuedAction,
+  { action, taskId, occurrenceKey, pressedAtMs }: QueuedReminderAction,
   state: NotificationState,
 ): boolean {
   if (state.lastSyncedAtMs >= pressedAtMs) {
@@ -36,10 +36,10 @@ function requiresSync(
 }
 
 /** Applies the actions whose task is open. Returns those that must wait for a sync. */
-export function applyQueuedActions(
-  actions: QueuedAction[],
+export function applyReminderActions(
+  actions: QueuedReminderAction[],
   state: NotificationState,
-): AppThunk<QueuedAction[]> {
+): AppThunk<QueuedReminderAction[]> {
   return dispatch => {
     const remainingActions = [];
     for (const action of actions) {

@@ -1,10 +1,10 @@
 import { buildTask } from '../../test/factories';
-import { projectDays } from './projectDays';
+import { forecastDays } from './forecastDays';
 
 const TODAY = '2027-01-29';
 
 it('covers today and the next six dates', () => {
-  expect(projectDays([], TODAY).map(day => day.date)).toEqual([
+  expect(forecastDays([], TODAY).map(day => day.date)).toEqual([
     '2027-01-29',
     '2027-01-30',
     '2027-01-31',
@@ -16,7 +16,10 @@ it('covers today and the next six dates', () => {
 });
 
 it('carries a task over from its date to every later day', () => {
-  const days = projectDays([buildTask({ scheduledDate: '2027-01-31' })], TODAY);
+  const days = forecastDays(
+    [buildTask({ scheduledDate: '2027-01-31' })],
+    TODAY,
+  );
 
   expect(days.map(day => day.todayTasks.length)).toEqual([0, 0, 1, 1, 1, 1, 1]);
 });
@@ -28,7 +31,7 @@ it('counts inbox tasks and leaves out done and Someday tasks', () => {
     buildTask({ status: 'scheduled', scheduledDate: null }),
   ];
 
-  expect(projectDays(tasks, TODAY)[0]).toEqual({
+  expect(forecastDays(tasks, TODAY)[0]).toEqual({
     date: TODAY,
     todayTasks: [],
     inboxCount: 1,
