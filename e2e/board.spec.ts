@@ -36,7 +36,7 @@ test.describe('on a phone', () => {
     page,
     account,
   }) => {
-    const drag = await startCardDrag(page, TITLE);
+    const drag = await startCardDrag(getCard(page, 'Tomorrow'));
 
     await drag.moveToPoint({ x: 20 });
     await expect(getColumn(page, 'Today')).toBeInViewport({ ratio: 1 });
@@ -52,7 +52,7 @@ test.describe('on a phone', () => {
   });
 
   test('a drop on a column’s tab moves the card there', async ({ page }) => {
-    const drag = await startCardDrag(page, TITLE);
+    const drag = await startCardDrag(getCard(page, 'Tomorrow'));
 
     await drag.moveOver(getColumnTab(page, 'Someday'));
     await drag.release();
@@ -63,7 +63,7 @@ test.describe('on a phone', () => {
   test('a card held at the edge scrolls the board to its last column', async ({
     page,
   }) => {
-    const drag = await startCardDrag(page, TITLE);
+    const drag = await startCardDrag(getCard(page, 'Tomorrow'));
 
     await drag.moveToPoint({ x: PHONE_VIEWPORT.width - 5 });
     await expect(getColumn(page, 'Someday')).toBeInViewport({ ratio: 1 });
@@ -73,7 +73,7 @@ test.describe('on a phone', () => {
   });
 
   test('a drop outside the columns changes nothing', async ({ page }) => {
-    const drag = await startCardDrag(page, TITLE);
+    const drag = await startCardDrag(getCard(page, 'Tomorrow'));
 
     await drag.moveToPoint({ x: 60, y: 20 });
     await drag.release();
@@ -84,7 +84,7 @@ test.describe('on a phone', () => {
 
   test('a move on another device ends the drag', async ({ page, account }) => {
     const task = await account.findTask(TITLE);
-    await startCardDrag(page, TITLE);
+    await startCardDrag(getCard(page, 'Tomorrow'));
 
     await account.pushMutation(
       'task.update',

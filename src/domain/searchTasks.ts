@@ -46,6 +46,11 @@ function getFoldedText(task: Task): string {
   return text;
 }
 
+/** Folds the text of `tasks` ahead of the first query. */
+export function indexTasks(tasks: readonly Task[]): void {
+  tasks.forEach(getFoldedText);
+}
+
 function findIdsByName(
   entities: readonly (Project | Tag)[],
   sigil: '#' | '@',

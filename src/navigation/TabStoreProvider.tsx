@@ -3,35 +3,51 @@ import { useMemo, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { useRuntime } from '../hooks/useRuntime';
 import type { AppStore } from '../redux/store';
+import { combineSubscriptions } from '../services/combineSubscriptions';
+import type { Unsubscribe } from '../services/CoreServices';
+
+export const COVERED_TAB_DELAY_MS = 100;
+
+type Props = { children: ReactNode };
 
 /**
- * Withholds store notifications from a tab until it is selected, so an edit neither runs the
- * selectors of the other tabs nor renders them. The selected tab stays current under another
- * screen, because a back swipe reveals it before it has the focus.
+ * Keeps an edit from running the selectors of hidden tabs and rendering them. They are notified
+ * when they get the focus. The selected tab under another screen is only delayed, because a
+ * back swipe reveals it before it has the focus.
  */
-export function TabStoreProvider({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode {
-  const { store } = useRuntime();
+export function TabStoreProvider({ children }: Props): ReactNode {
+  const { store, services } = useRuntime();
   const navigation = useNavigation();
   const routeKey = useRoute().key;
 
   const tabStore = useMemo<AppStore>(() => {
-    const isTabSelected = () => {
+    function isTabSelected(): boolean {
       const state = navigation.getState();
       return state?.routes[state.index]?.key === routeKey;
-    };
-    const subscribe = (listener: () => void) => {
+    }
+
+    function subscribe(listener: () => void): Unsubscribe {
+      let cancelTimeout: (() => void) | undefined;
       const subscriptions = [
-        store.subscribe(() => isTabSelected() && listener()),
+        store.subscribe(() => {
+          cancelTimeout?.();
+          if (navigation.isFocused()) {
+            listener();
+          } else if (isTabSelected()) {
+            cancelTimeout = services.clock.setTimeout(
+              listener,
+              COVERED_TAB_DELAY_MS,
+            );
+          }
+        }),
         navigation.addListener('focus', listener),
+        () => cancelTimeout?.(),
       ];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
-    };
+      return combineSubscriptions(subscriptions);
+    }
+
     return { ...store, subscribe };
-  }, [store, navigation, routeKey]);
+  }, [store, services, navigation, routeKey]);
 
   return <StoreProvider store={tabStore}>{children}</StoreProvider>;
 }

@@ -12,6 +12,7 @@ import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { VoiceButton } from '../VoiceSheet/VoiceButton';
 import { useStyles } from './CaptureBar.styles';
+import { Deferred } from './Deferred';
 import { FloatingBar } from './FloatingBar';
 import { HighlightedInput } from './HighlightedInput';
 import { SuggestionList } from './SuggestionList';
@@ -117,15 +118,19 @@ export function CaptureBar({
             <ErrorText message={errorMessage} />
           </View>
         ) : null}
-        <CaptureChips
-          capture={omitTypedName(parsedCapture, draft.suggestions)}
-          onDismissReminder={dismissReminder}
-        />
-        {draft.suggestions && (
-          <SuggestionList
-            suggestions={draft.suggestions}
-            onSelect={acceptSuggestion}
-          />
+        {!isEmpty && (
+          <Deferred>
+            <CaptureChips
+              capture={omitTypedName(parsedCapture, draft.suggestions)}
+              onDismissReminder={dismissReminder}
+            />
+            {draft.suggestions && (
+              <SuggestionList
+                suggestions={draft.suggestions}
+                onSelect={acceptSuggestion}
+              />
+            )}
+          </Deferred>
         )}
       </View>
       <View style={styles.button}>

@@ -20,8 +20,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
-  const inboxCount = useAppSelector(selectInboxCount);
   const selectedName = state.routes[state.index]?.name;
+  const inboxBadgeCount = useAppSelector(rootState =>
+    selectedName === 'Inbox' ? 0 : selectInboxCount(rootState),
+  );
 
   const selectTab = (name: string) => {
     // `useScrollToTop` listens for this event.
@@ -42,9 +44,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             key={name}
             icon={icon}
             label={t(labelKey)}
-            badgeCount={
-              name === 'Inbox' && selectedName !== 'Inbox' ? inboxCount : 0
-            }
+            badgeCount={name === 'Inbox' ? inboxBadgeCount : 0}
             isSelected={name === selectedName}
             onPress={() => selectTab(name)}
           />
