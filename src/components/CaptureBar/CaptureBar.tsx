@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { omitTypedName } from '../../domain/capture/suggestNames';
@@ -10,7 +11,7 @@ import { CaptureChips } from '../CaptureChips/CaptureChips';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
-import { VoiceButton } from '../VoiceSheet/VoiceButton';
+import { VoiceModal } from '../VoiceSheet/VoiceModal';
 import { useStyles } from './CaptureBar.styles';
 import { Deferred } from './Deferred';
 import { FloatingBar } from './FloatingBar';
@@ -51,6 +52,7 @@ export function CaptureBar({
     draft.dismissedPhrase,
   );
   const { inputRef, requestFocus } = useInputFocus();
+  const [isDictating, setIsDictating] = useState(false);
   const isEmpty = draft.text === '';
 
   useImperativeHandle(ref, () => ({ focus: requestFocus }), [requestFocus]);
@@ -74,10 +76,6 @@ export function CaptureBar({
   const acceptSuggestion = (name: string) => {
     draft.acceptSuggestion(name);
     restoreFocus();
-  };
-  const editTranscript = (transcript: string) => {
-    draft.setText(transcript);
-    requestFocus();
   };
 
   return (
@@ -135,10 +133,11 @@ export function CaptureBar({
       </View>
       <View style={styles.button}>
         {isEmpty ? (
-          <VoiceButton
-            target={target}
-            onSaved={onSaved}
-            onEdit={editTranscript}
+          <IconButton
+            variant="primary"
+            icon={Mic}
+            label={t('capture.voice.title')}
+            onPress={() => setIsDictating(true)}
           />
         ) : (
           <IconButton
@@ -149,6 +148,14 @@ export function CaptureBar({
           />
         )}
       </View>
+      <VoiceModal
+        isOpen={isDictating}
+        draftKey={draftKey}
+        target={target}
+        onClose={() => setIsDictating(false)}
+        onSaved={onSaved}
+        onEdit={requestFocus}
+      />
     </FloatingBar>
   );
 }

@@ -1,17 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { pressButton } from '../../../test/formActions';
 import {
   actAndFlush,
   advanceTimers,
+  renderApp,
   renderComponent,
 } from '../../../test/renderApp';
 import { createFakeServices } from '../../../test/services/createFakeServices';
 import { selectTasks } from '../../redux/selectors';
 import { CaptureBar } from '../CaptureBar/CaptureBar';
 
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
+const getSheet = () => within(screen.getByLabelText('Add by voice'));
 
 async function openSheet(services = createFakeServices()) {
   const { getState } = await renderComponent(
@@ -43,7 +42,7 @@ describe('the voice sheet', () => {
 
     await dictateText('Defrost the freezer');
 
-    expect(screen.getByText('Defrost the freezer')).toBeOnTheScreen();
+    expect(getSheet().getByText('Defrost the freezer')).toBeOnTheScreen();
   });
 
   it('saves the transcript with its spoken reminder', async () => {
@@ -83,6 +82,18 @@ describe('the voice sheet', () => {
     },
   );
 
+  it.each(['Save', 'Cancel'])(
+    'leaves the capture bar empty on %s',
+    async buttonName => {
+      const { dictateText } = await openSheet();
+      await dictateText('Defrost the freezer');
+
+      await pressButton(buttonName);
+
+      expect(screen.getByLabelText('New task')).toHaveTextContent('');
+    },
+  );
+
   it('moves the transcript to the capture bar for editing', async () => {
     const { dictateText } = await openSheet();
     await dictateText('Defrost the breezer');
@@ -101,7 +112,7 @@ describe('the voice sheet', () => {
     await endSession('interrupted');
 
     expect(screen.getByText('Interrupted')).toBeOnTheScreen();
-    expect(screen.getByText('Defrost the')).toBeOnTheScreen();
+    expect(getSheet().getByText('Defrost the')).toBeOnTheScreen();
   });
 
   it('appends to the transcript when listening resumes', async () => {
@@ -112,7 +123,7 @@ describe('the voice sheet', () => {
 
     await dictateText('freezer');
 
-    expect(screen.getByText('Defrost the freezer')).toBeOnTheScreen();
+    expect(getSheet().getByText('Defrost the freezer')).toBeOnTheScreen();
   });
 
   it.each([
@@ -135,5 +146,36 @@ describe('the voice sheet', () => {
     await pressButton('Open Settings');
 
     expect(recognizer.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an unsaved transcript', () => {
+  async function dictateInInbox() {
+    const app = await renderApp({ path: 'inbox' });
+    await pressButton('Add by voice');
+    await actAndFlush(() =>
+      app.services.speechRecognizer.emitTranscript('Defrost the'),
+    );
+    return app;
+  }
+
+  it('stays in the capture bar when a link opens another screen', async () => {
+    const { runtime } = await dictateInInbox();
+
+    await actAndFlush(() => runtime.links.openPath('settings'));
+    await advanceTimers();
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('New task')).toHaveTextContent('Defrost the');
+  });
+
+  it('stays in the capture bar when the app is killed', async () => {
+    const { runtime, services } = await dictateInInbox();
+    runtime.stop();
+    await screen.unmount();
+
+    await renderApp({ services, path: 'inbox', signIn: false });
+
+    expect(screen.getByLabelText('New task')).toHaveTextContent('Defrost the');
   });
 });

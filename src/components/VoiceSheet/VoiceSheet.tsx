@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCapture, type CaptureTarget } from '../../hooks/useCapture';
+import { useDraft } from '../../hooks/useDraft';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { Button } from '../Button/Button';
 import { CaptureChips } from '../CaptureChips/CaptureChips';
@@ -14,16 +15,18 @@ import { useStyles } from './VoiceSheet.styles';
 type Props = {
   /** False during the exit animation. */
   isOpen: boolean;
+  draftKey: string;
   target: CaptureTarget;
-  onCancel: () => void;
-  onSaved: () => void;
-  onEdit: (transcript: string) => void;
+  onClose: () => void;
+  onSaved?: () => void;
+  onEdit: () => void;
 };
 
 export function VoiceSheet({
   isOpen,
+  draftKey,
   target,
-  onCancel,
+  onClose,
   onSaved,
   onEdit,
 }: Props): ReactNode {
@@ -39,16 +42,26 @@ export function VoiceSheet({
   );
   const isBlocked = status === 'denied' || status === 'unavailable';
 
-  const editTranscript = () => onEdit(transcript);
+  // The draft keeps the transcript if the sheet closes unasked or the app is killed.
+  const [, setDraftText] = useDraft(draftKey);
+  useEffect(() => {
+    setDraftText(transcript);
+  }, [transcript, setDraftText]);
+
+  const closeAndClearDraft = () => {
+    setDraftText('');
+    onClose();
+  };
   const saveTranscript = () => {
     if (saveCapture({ ...target, source: 'voice' })) {
-      onSaved();
+      closeAndClearDraft();
+      onSaved?.();
     }
   };
 
   return (
     <View
-      onAccessibilityEscape={onCancel}
+      onAccessibilityEscape={onClose}
       style={[
         styles.sheet,
         !isOpen && styles.closing,
@@ -62,7 +75,7 @@ export function VoiceSheet({
             onRetry={dictation.resumeListening}
           />
         ) : (
-          <DictationView {...dictation} status={status} onEdit={editTranscript}>
+          <DictationView {...dictation} status={status} onEdit={onEdit}>
             <CaptureChips
               capture={parsedCapture}
               onDismissReminder={() =>
@@ -76,13 +89,13 @@ export function VoiceSheet({
           <Button
             variant="secondary"
             label={t('common.cancel')}
-            onPress={onCancel}
+            onPress={closeAndClearDraft}
             style={styles.action}
           />
           {isBlocked ? (
             <Button
               label={t('capture.voice.typeInstead')}
-              onPress={editTranscript}
+              onPress={onEdit}
               style={styles.action}
             />
           ) : (
