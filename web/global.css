@@ -47,3 +47,8 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* Korean breaks lines between words. */
+html:lang(ko) {
+  word-break: keep-all;
+}

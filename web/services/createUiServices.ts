@@ -41,7 +41,7 @@ export function createUiServices(): UiServices {
       document.documentElement.style.colorScheme = scheme ?? '';
     },
     subscribeToLinks: () => () => {},
-    resetLocation: () => history.replaceState(null, '', '/'),
+    resetLocation: (path = '') => history.replaceState(null, '', `/${path}`),
     subscribeToKeys,
   };
 }

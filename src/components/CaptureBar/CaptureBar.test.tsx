@@ -5,6 +5,7 @@ import {
   buildSharedProject,
   buildUser,
 } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { actAndFlush, renderComponent } from '../../../test/renderApp';
 import { TEST_TODAY } from '../../../test/services/FakeClock';
 import { selectProjects, selectTags, selectTasks } from '../../redux/selectors';
@@ -19,8 +20,6 @@ const renderBar = (options = {}, target = {}) =>
 
 const getInput = () => screen.getByLabelText('New task');
 const typeText = text => fireEvent.changeText(getInput(), text);
-const pressButton = name =>
-  fireEvent.press(screen.getByRole('button', { name }));
 
 async function pressReturn() {
   await fireEvent(getInput(), 'submitEditing');

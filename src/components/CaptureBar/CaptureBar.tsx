@@ -11,6 +11,7 @@ import { CaptureChips } from '../CaptureChips/CaptureChips';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
+import { hideToast } from '../Toast/showToast';
 import { VoiceModal } from '../VoiceSheet/VoiceModal';
 import { useStyles } from './CaptureBar.styles';
 import { Deferred } from './Deferred';
@@ -105,6 +106,8 @@ export function CaptureBar({
           tokens={parsedCapture.tokens}
           returnKeyType="done"
           submitBehavior="submit"
+          // A toast would cover the bar once it grows.
+          onChange={isEmpty ? hideToast : undefined}
           onChangeText={draft.setText}
           onSelectionChange={event =>
             draft.setCaretIndex(event.nativeEvent.selection.end)

@@ -64,7 +64,7 @@ function BrowserInput({ value, tokens, ...inputProps }: Props): ReactNode {
   return (
     <ScrollView style={[styles.viewport, styles.anchoredToEnd]}>
       <Text aria-hidden style={[styles.text, !hasTokens && styles.hidden]}>
-        {spans}
+        {value === '' ? inputProps.placeholder : spans}
         {isLastLineEmpty ? ' ' : null}
       </Text>
       <TextInput

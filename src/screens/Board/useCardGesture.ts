@@ -1,14 +1,8 @@
-import {
-  PointerType,
-  usePanGesture,
-  type PanGesture,
-} from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDragActivation } from '../../hooks/useDragActivation';
 import { useCardDragController } from './CardDragContext';
 import type { Point } from './hitTesting';
-
-const LONG_PRESS_MS = 300;
 
 /** `onEnd` receives null when the system cancels the gesture. */
 export function useCardGesture(
@@ -17,18 +11,11 @@ export function useCardGesture(
   onEnd: (dropPoint: Point | null) => void,
 ): PanGesture {
   const { pointer, draggedTaskId } = useCardDragController();
-  const longPressMs = useSharedValue(LONG_PRESS_MS);
+  const dragActivation = useDragActivation();
 
   return usePanGesture({
-    activateAfterLongPress: longPressMs,
+    ...dragActivation,
     activeCursor: 'grabbing',
-    onBegin: ({ pointerType }) => {
-      'worklet';
-      // Moving a mouse does not scroll, so its drag needs no long press.
-      if (pointerType === PointerType.MOUSE) {
-        longPressMs.set(0);
-      }
-    },
     onActivate: ({ absoluteX: x, absoluteY: y }) => {
       'worklet';
       if (draggedTaskId.get() === null) {
@@ -48,10 +35,6 @@ export function useCardGesture(
       if (draggedTaskId.get() === taskId) {
         scheduleOnRN(onEnd, canceled ? null : pointer.get());
       }
-    },
-    onFinalize: () => {
-      'worklet';
-      longPressMs.set(LONG_PRESS_MS);
     },
   });
 }
