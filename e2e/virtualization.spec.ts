@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { waitForStablePage } from './support/waitForStablePage';
@@ -7,28 +8,49 @@ const CAPTURE_COUNT = 12;
 /** The list's window holds about 30 rows. */
 const MAX_MOUNTED_ROW_COUNT = 50;
 
-// Covers patches/react-native-web.
-test('a long list mounts only the rows near the viewport after inserts', async ({
-  page,
-  account,
-}) => {
+const getRows = (page: Page) =>
+  page.getByRole('button', { name: 'Stored task' });
+
+test.beforeEach(async ({ page, account }) => {
   await account.pushMutations(
     Array.from({ length: TASK_COUNT }, (_, index) => ({
       type: 'task.create',
       fields: {
-        title: `Stored task ${'with a longer title '.repeat(index % 4)}`,
+        title: `Stored task ${index} ${'with a longer title '.repeat(index % 4)}`,
       },
+      updatedAt: new Date(Date.now() - index * 60_000).toISOString(),
     })),
   );
   await openApp(page, account);
-  const rows = page.getByRole('button', { name: 'Stored task' });
-  await rows.first().waitFor();
+  await getRows(page).first().waitFor();
+});
+
+// Covers patches/react-native-web.
+test('a long list mounts only the rows near the viewport after inserts', async ({
+  page,
+}) => {
+  const rowCounts = [];
 
   for (let index = 0; index < CAPTURE_COUNT; index += 1) {
     await page.getByRole('textbox', { name: 'New task' }).fill('Buy paint');
     await page.keyboard.press('Enter');
     await waitForStablePage(page);
+    rowCounts.push(await getRows(page).count());
   }
 
-  expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  expect(Math.max(...rowCounts)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('a list keeps its scroll position while another tab is selected', async ({
+  page,
+}) => {
+  const row = page.getByRole('button', { name: 'Stored task 16 ' });
+  await row.scrollIntoViewIfNeeded();
+
+  await page.getByRole('tab', { name: 'Today' }).tap();
+  await waitForStablePage(page);
+  await page.getByRole('tab', { name: 'Inbox' }).tap();
+  await waitForStablePage(page);
+
+  await expect(row).toBeInViewport();
 });

@@ -11,10 +11,12 @@ export function useCardGesture(
   onEnd: (dropPoint: Point | null) => void,
 ): PanGesture {
   const { pointer, draggedTaskId } = useCardDragController();
-  const dragActivation = useDragActivation();
+  const { activateAfterLongPress, onBegin, onFinalize } = useDragActivation();
 
   return usePanGesture({
-    ...dragActivation,
+    activateAfterLongPress,
+    onBegin,
+    onFinalize,
     activeCursor: 'grabbing',
     onActivate: ({ absoluteX: x, absoluteY: y }) => {
       'worklet';
