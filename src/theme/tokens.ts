@@ -72,36 +72,46 @@ export const fonts = {
   }),
 } as const;
 
+/** A browser picks the weight of the CJK fallback font from `fontWeight`, and must not embolden Figtree for it. */
+const getFontStyle = (fontFamily: string, fontWeight: '600' | '700' | '800') =>
+  Platform.OS === 'web'
+    ? { fontFamily, fontWeight, fontSynthesis: 'none' }
+    : { fontFamily };
+
+const SEMI_BOLD = getFontStyle(fonts.semiBold, '600');
+const BOLD = getFontStyle(fonts.bold, '700');
+const EXTRA_BOLD = getFontStyle(fonts.extraBold, '800');
+
 export const typography = {
   display: {
-    fontFamily: fonts.extraBold,
+    ...EXTRA_BOLD,
     fontSize: 40,
     lineHeight: 48,
     letterSpacing: -1,
   },
   title: {
-    fontFamily: fonts.extraBold,
+    ...EXTRA_BOLD,
     fontSize: 32,
     lineHeight: 38,
     letterSpacing: -0.6,
   },
   heading: {
-    fontFamily: fonts.extraBold,
+    ...EXTRA_BOLD,
     fontSize: 24,
     lineHeight: 30,
     letterSpacing: -0.3,
   },
-  subheading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
-  item: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
+  subheading: { ...BOLD, fontSize: 18, lineHeight: 24 },
+  button: { ...BOLD, fontSize: 16, lineHeight: 22 },
+  item: { ...SEMI_BOLD, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 23 },
   value: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
-  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 18 },
-  eyebrow: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
+  label: { ...BOLD, fontSize: 14, lineHeight: 18 },
+  eyebrow: { ...SEMI_BOLD, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
-  captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  captionBold: { ...BOLD, fontSize: 13, lineHeight: 18 },
   code: { fontFamily: fonts.monospace, fontSize: 13, lineHeight: 19 },
-  tab: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+  tab: { ...BOLD, fontSize: 11, lineHeight: 14 },
 } as const;
 
 export type TextVariant = keyof typeof typography;

@@ -12,7 +12,7 @@ export const useStyles = createStyles(() => ({
   shortContainer: { gap: spacing.lg, paddingVertical: spacing.xs },
   texts: {
     width: '100%',
-    maxWidth: sizes.detailPane,
+    maxWidth: sizes.dialog,
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },

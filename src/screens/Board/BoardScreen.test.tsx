@@ -141,7 +141,7 @@ it('shows a skeleton in each column until the first pull', async () => {
 it('leads from an empty board to the Inbox', async () => {
   await renderApp({ path: 'board' });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Open Inbox' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Go to Inbox' }));
 
   expect(screen.getByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ export const useStyles = createStyles(({ colors }) => ({
   // An exiting card must not cover the sidebar.
   screen: { flex: 1, overflow: 'hidden' },
   header: { ...reviewColumn, paddingHorizontal: 0 },
+  firstPull: { ...reviewColumn, flex: 1, paddingHorizontal: 0 },
   track: {
     height: spacing.sm,
     marginTop: spacing.sm,

@@ -29,12 +29,14 @@ export function ReviewScreen(): ReactNode {
           onClose={navigation.goBack}
         />
       ) : (
-        <StackScreen
-          title={t('review.card.title')}
-          leading={<CloseButton onPress={navigation.goBack} />}
-        >
-          <FirstPullState />
-        </StackScreen>
+        <View style={styles.firstPull}>
+          <StackScreen
+            title={t('review.card.title')}
+            leading={<CloseButton onPress={navigation.goBack} />}
+          >
+            <FirstPullState />
+          </StackScreen>
+        </View>
       )}
     </View>
   );
