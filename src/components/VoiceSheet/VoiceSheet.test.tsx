@@ -10,7 +10,8 @@ import { createFakeServices } from '../../../test/services/createFakeServices';
 import { selectTasks } from '../../redux/selectors';
 import { CaptureBar } from '../CaptureBar/CaptureBar';
 
-const getSheet = () => within(screen.getByLabelText('Add by voice'));
+// react-native-modal gives the label to its content view as well.
+const getSheet = () => within(screen.getAllByLabelText('Add by voice').at(-1));
 
 async function openSheet(services = createFakeServices()) {
   const { getState } = await renderComponent(

@@ -1,15 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-  type HostInstance,
-} from 'react-native';
+import { View, type HostInstance } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
 import { SCHEDULE_APPEARANCES } from '../../components/WhenSheet/scheduleAppearances';
 import { COLUMN_IDS, type ColumnId } from '../../domain/boardColumns';
-import { sizes } from '../../theme';
+import { useWrapDetection } from '../../hooks/useWrapDetection';
 import { useStyles } from './BoardScreen.styles';
 import type { Pager } from './usePager';
 
@@ -24,20 +19,13 @@ type Props = {
 export function ColumnTabs({ ref, pager, dropColumnId }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const [wrappedAtWidth, setWrappedAtWidth] = useState<number | null>(null);
-
-  const detectWrapping = ({ nativeEvent }: LayoutChangeEvent) => {
-    if (nativeEvent.layout.height > 2 * sizes.chip) {
-      setWrappedAtWidth(width);
-    }
-  };
+  const { isWrapped, onItemLayout } = useWrapDetection();
 
   return (
     <View
       ref={ref}
       role="tablist"
-      onLayout={detectWrapping}
+
       style={styles.tabs}
     >
       {COLUMN_IDS.map((columnId, index) => (
@@ -48,7 +36,8 @@ export function ColumnTabs({ ref, pager, dropColumnId }: Props): ReactNode {
           label={t(SCHEDULE_APPEARANCES[columnId].titleKey)}
           tone={index === pager.pageIndex ? 'primary' : 'neutral'}
           isFilled={columnId === dropColumnId}
-          style={[styles.tab, wrappedAtWidth === width && styles.wrappedTab]}
+          style={[styles.tab, isWrapped && styles.wrappedTab]}
+          onLayout={onItemLayout}
           onPress={() => pager.scrollToPage(index)}
         />
       ))}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text/Text';
 import { countReviewOutcomes } from '../../domain/reviewOutcome';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useWrapDetection } from '../../hooks/useWrapDetection';
 import {
   selectTasksById,
   selectToday,
@@ -13,8 +14,6 @@ import { useStyles } from './ReviewSummary.styles';
 
 const CHOICE_OUTCOMES = ['today', 'later', 'handedOff', 'dropped'] as const;
 const ALL_OUTCOMES = [...CHOICE_OUTCOMES, 'done'] as const;
-/** Above this, the counts no longer fit one line. */
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 type Props = { taskIds: readonly string[] };
 
@@ -22,8 +21,7 @@ type Props = { taskIds: readonly string[] };
 export function OutcomeCounts({ taskIds }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasTwoColumns =
-    useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const { isWrapped, onItemLayout } = useWrapDetection();
   const tasksById = useAppSelector(selectTasksById);
   const userId = useAppSelector(selectUserId);
   const today = useAppSelector(selectToday);
@@ -45,7 +43,8 @@ export function OutcomeCounts({ taskIds }: Props): ReactNode {
               label,
               total: count,
             })}
-            style={[styles.count, hasTwoColumns && styles.halfWidth]}
+            onLayout={onItemLayout}
+            style={[styles.count, isWrapped && styles.halfWidth]}
           >
             <Text variant="heading" color={count > 0 ? 'onSurface' : 'outline'}>
               {count}

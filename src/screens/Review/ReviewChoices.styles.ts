@@ -11,7 +11,8 @@ export const useStyles = createStyles(({ surfaces }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.group,
   },
   shortcutHint: {
