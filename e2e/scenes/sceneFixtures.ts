@@ -7,7 +7,8 @@ import { test as baseTest } from '../support/fixtures';
 import { TestAccount } from '../support/TestAccount';
 import type { SceneContext } from './Scene';
 
-const MORNING_HOUR = 7;
+/** After 07:30, when the banner of the morning summary would cover a scene. */
+const MORNING_HOUR = 8;
 
 /** Returns a timezone where it is now morning. `Etc/GMT+N` is N hours behind UTC. */
 function getMorningTimezone(): string {
