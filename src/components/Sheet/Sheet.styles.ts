@@ -39,6 +39,7 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     backgroundColor: colors.outlineVariant,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.xs + spacing.xxs },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: spacing.md,

@@ -21,7 +21,7 @@ export function SheetHeader({ title, hasHandle, onClose }: Props): ReactNode {
           aria-level={2}
           variant="heading"
           numberOfLines={3}
-          style={styles.fill}
+          style={styles.title}
         >
           {title}
         </Text>

@@ -3,10 +3,11 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { sizes } from '../../theme';
 import { IconButton } from '../IconButton/IconButton';
 import { OfflinePill } from '../OfflinePill/OfflinePill';
 import { Text } from '../Text/Text';
@@ -39,6 +40,7 @@ export function TabHeader({
   const styles = useStyles();
   const insets = useScreenInsets();
   const isWide = useIsWide();
+  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
 
   const titles = (
     <View style={styles.titles}>
@@ -53,7 +55,7 @@ export function TabHeader({
       <Text
         role="heading"
         aria-level={1}
-        variant="title"
+        variant={isNarrow ? 'heading' : 'title'}
         color={isTinted ? 'onPrimaryContainer' : 'onSurface'}
         numberOfLines={1}
         adjustsFontSizeToFit
