@@ -52,3 +52,13 @@ textarea {
 html:lang(ko) {
   word-break: keep-all;
 }
+
+/* Japanese breaks lines between phrases. */
+html:lang(ja) {
+  word-break: auto-phrase;
+}
+
+h1,
+h2 {
+  text-wrap-style: balance;
+}
