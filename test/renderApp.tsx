@@ -21,6 +21,10 @@ type RenderOptions = Seed & {
   signIn?: boolean;
 };
 
+const startedRuntimes: AppRuntime[] = [];
+
+afterEach(() => startedRuntimes.splice(0).forEach(runtime => runtime.stop()));
+
 /** Runs `action`, then lets storage, sync and rendering finish. */
 export async function actAndFlush(
   action: () => unknown = () => {},
@@ -47,6 +51,7 @@ async function renderWithRuntime(
 ) {
   jest.useFakeTimers();
   const runtime = startAppRuntime(services);
+  startedRuntimes.push(runtime);
   if (signIn) {
     await signInWithSeed(runtime, services.server, seed);
   }

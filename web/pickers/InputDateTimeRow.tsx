@@ -1,13 +1,17 @@
-import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Row } from '../../src/components/Row/Row';
+import { Touchable } from '../../src/components/Touchable/Touchable';
 import { toCalendarDate, toLocalDate } from '../../src/domain/calendarDate';
+import { toClockTime } from '../../src/domain/reminderTimes';
+import { useDateFormat } from '../../src/hooks/useDateFormat';
 import type { DateTimeRowProps } from '../../src/services/UiServices';
-import { radius, sizes, spacing, typography, useTheme } from '../../src/theme';
+import { useTheme } from '../../src/theme';
+import { getInputStyle, useStyles } from './InputDateTimeRow.styles';
 
 /** Without a maximum, browsers accept six-digit years. */
 const MAX_DATE = '2999-12-31';
 
+/** Shows the formatted value. The browser's input anchors its picker, and is visible only for typing. */
 export function InputDateTimeRow({
   mode,
   value,
@@ -16,11 +20,25 @@ export function InputDateTimeRow({
   ...rowProps
 }: DateTimeRowProps): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles();
+  const { formatDay, formatTime } = useDateFormat();
+  const inputRef = useRef<HTMLInputElement>(null);
+  const [isTyping, setIsTyping] = useState(false);
   // Holds the input's text while a partly typed value is not yet valid.
   const [draft, setDraft] = useState<string | null>(null);
-  const parts = {
-    date: toCalendarDate(value),
-    time: dayjs(value).format('HH:mm'),
+  const parts = { date: toCalendarDate(value), time: toClockTime(value) };
+  const formattedValue =
+    mode === 'date' ? formatDay(parts.date) : formatTime(value);
+  const dateLimits = {
+    min: minimumDate && toCalendarDate(minimumDate),
+    max: MAX_DATE,
+  };
+
+  const openPicker = () => {
+    // Some desktop browsers have no time picker, so a time can always be typed.
+    setIsTyping(mode === 'time');
+    inputRef.current?.focus();
+    inputRef.current?.showPicker();
   };
 
   const handleChange = (input: HTMLInputElement) => {
@@ -31,35 +49,36 @@ export function InputDateTimeRow({
     }
   };
 
+  const stopTyping = () => {
+    setIsTyping(false);
+    setDraft(null);
+  };
+
   return (
-    <Row
-      {...rowProps}
-      trailing={
-        <input
-          required
-          type={mode}
-          aria-label={rowProps.title}
-          value={draft ?? parts[mode]}
-          min={
-            mode === 'date' && minimumDate
-              ? toCalendarDate(minimumDate)
-              : undefined
-          }
-          max={mode === 'date' ? MAX_DATE : undefined}
-          onChange={event => handleChange(event.target)}
-          onBlur={() => setDraft(null)}
-          style={{
-            minHeight: sizes.tile,
-            padding: `0 ${spacing.sm}px`,
-            border: 0,
-            borderRadius: radius.tile,
-            background: colors.surfaceVariant,
-            color: colors.onSurface,
-            fontFamily: typography.value.fontFamily,
-            fontSize: typography.body.fontSize,
-          }}
-        />
-      }
-    />
+    <Touchable
+      role="group"
+      tabIndex={-1}
+      onPress={isTyping ? undefined : openPicker}
+      style={styles.row}
+    >
+      <Row
+        {...rowProps}
+        value={isTyping ? undefined : formattedValue}
+        hasChevron={!isTyping}
+      />
+      <input
+        ref={inputRef}
+        required
+        type={mode}
+        aria-label={rowProps.title}
+        value={draft ?? parts[mode]}
+        {...(mode === 'date' && dateLimits)}
+        onChange={event => handleChange(event.target)}
+        // The Tab key that moves the focus here is released here too.
+        onKeyUp={() => setIsTyping(true)}
+        onBlur={stopTyping}
+        style={getInputStyle(colors, isTyping)}
+      />
+    </Touchable>
   );
 }

@@ -6,8 +6,12 @@ import { Button } from '../Button/Button';
 import { Paragraph } from '../Paragraph/Paragraph';
 import { useSheetAutoFocus } from '../Sheet/useSheetAutoFocus';
 import { TextField } from '../TextField/TextField';
+import type { TextInputProps } from '../TextInput/TextInput';
 
-export type NameFormProps = {
+export type NameFormProps = Pick<
+  TextInputProps,
+  'autoComplete' | 'autoCapitalize'
+> & {
   label: string;
   message?: string;
   initialName?: string;
@@ -24,6 +28,7 @@ export function NameForm({
   submitLabel,
   onSubmit,
   onClose,
+  ...inputProps
 }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const autoFocusProps = useSheetAutoFocus();
@@ -50,8 +55,9 @@ export function NameForm({
         onChange={() => setError(null)}
         onSubmitEditing={submitName}
         submitBehavior="submit"
-        {...autoFocusProps}
         enterKeyHint="done"
+        {...autoFocusProps}
+        {...inputProps}
       />
       <Button label={submitLabel} onPress={submitName} />
     </>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/formActions';
 import { addMinutes, buildReminderTask } from '../../../test/notify/startPhone';
 import { actAndFlush, renderComponent } from '../../../test/renderApp';
 import { completeTask } from '../../redux/thunks';
@@ -13,11 +14,6 @@ async function fireReminders({ tasks = [task], isForeground = true } = {}) {
     app.services.clock.advanceTo(new Date(addMinutes(30))),
   );
   return app;
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await actAndFlush();
 }
 
 it('shows a reminder that fires in the foreground', async () => {

@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { buildTask } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { createServicesWithPermissions } from '../../../test/notify/createServicesWithPermissions';
 import { addMinutes } from '../../../test/notify/startPhone';
-import {
-  actAndFlush,
-  advanceTimers,
-  renderComponent,
-} from '../../../test/renderApp';
+import { renderComponent } from '../../../test/renderApp';
 import { selectTaskById } from '../../redux/selectors';
 import { Button } from '../Button/Button';
 import { NotificationHost } from '../NotificationHost/NotificationHost';
@@ -38,12 +35,6 @@ async function renderSheet(
     services,
     getReminderAt: () => selectTaskById(getState(), task.id)?.reminderAt,
   };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await actAndFlush();
-  await advanceTimers();
 }
 
 it('sets the reminder to the chosen preset', async () => {

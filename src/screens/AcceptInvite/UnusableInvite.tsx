@@ -4,9 +4,8 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { useOpenTab } from '../../hooks/useOpenTab';
+import { OpenTabButton } from '../../components/OpenTabButton/OpenTabButton';
 
 const ICONS = {
   expired: Hourglass,
@@ -19,7 +18,6 @@ type Props = { reason: keyof typeof ICONS; inviterName?: string };
 
 export function UnusableInvite({ reason, inviterName }: Props): ReactNode {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
 
   return (
     <EmptyState
@@ -28,11 +26,7 @@ export function UnusableInvite({ reason, inviterName }: Props): ReactNode {
       title={t(`accounts.accept.${reason}Title`)}
       message={t(`accounts.accept.${reason}Message`, { name: inviterName })}
     >
-      <Button
-        label={t('common.goToInbox')}
-        variant="tonal"
-        onPress={() => openTab('Inbox')}
-      />
+      <OpenTabButton tabName="Inbox" />
     </EmptyState>
   );
 }

@@ -16,7 +16,7 @@ const CONFIRMATION_WORD = 'DELETE';
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isPending, error, runAction } = useOnlineAction();
+  const { isPending, error, runAction, clearError } = useOnlineAction();
   const [text, setText] = useState('');
   const isConfirmed =
     text.normalize('NFKC').trim().toUpperCase() === CONFIRMATION_WORD;
@@ -42,6 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
         value={text}
         error={error}
         onChangeText={setText}
+        onChange={clearError}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_USER_ID } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { createServicesWithPermissions } from '../../../test/notify/createServicesWithPermissions';
 import { addMinutes, buildReminderTask } from '../../../test/notify/startPhone';
 import { actAndFlush, renderApp } from '../../../test/renderApp';
 
 const path = 'settings/reminders';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await actAndFlush();
-}
 
 it('says that reminders are ready when every check passes', async () => {
   await renderApp({ path });

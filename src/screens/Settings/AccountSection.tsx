@@ -6,15 +6,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Group } from '../../components/Group/Group';
+import { NameSheet } from '../../components/NameSheet/NameSheet';
 import { Row } from '../../components/Row/Row';
-import { Sheet } from '../../components/Sheet/Sheet';
 import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { updateUser } from '../../redux/thunks';
 import type { User } from '../../services/generated';
-import { DisplayNameForm } from './DisplayNameForm';
 
 export function AccountSection({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const [openSheet, setOpenSheet] = useState<'name' | 'signOut' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -52,13 +54,18 @@ export function AccountSection({ user }: { user: User }): ReactNode {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Group>
-      <Sheet
+      <NameSheet
         isVisible={openSheet === 'name'}
         title={t('accounts.name.title')}
+        message={t('accounts.name.message')}
+        label={t('accounts.name.label')}
+        initialName={user.displayName}
+        autoComplete="name"
+        autoCapitalize="words"
+        submitLabel={t('common.save')}
+        onSubmit={displayName => dispatch(updateUser({ displayName }))}
         onClose={closeSheet}
-      >
-        <DisplayNameForm initialName={user.displayName} onSaved={closeSheet} />
-      </Sheet>
+      />
       <SignOutSheet isVisible={openSheet === 'signOut'} onClose={closeSheet} />
     </>
   );
