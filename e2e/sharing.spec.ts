@@ -64,7 +64,23 @@ test('an invite link opens after switching to the invited account', async ({
   await openApp(page, await TestAccount.create(), `/invite/${token}`);
 
   await clickButton(page, 'Switch account');
-  await clickButton(page, 'Sign out');
+  await signInWithCode(page, email);
+
+  await expect(page.getByText('Join Garden')).toBeVisible();
+});
+
+test('an invite link survives a reload while switching account', async ({
+  page,
+  account: owner,
+}) => {
+  const email = createEmailAddress();
+  const { token } = await inviteToNewProject(owner, email, 'Garden');
+  await openApp(page, await TestAccount.create(), `/invite/${token}`);
+  await clickButton(page, 'Switch account');
+  await page.getByLabel('Email address').waitFor();
+  await page.waitForFunction(() => !localStorage.getItem('sessionToken'));
+
+  await page.reload();
   await signInWithCode(page, email);
 
   await expect(page.getByText('Join Garden')).toBeVisible();

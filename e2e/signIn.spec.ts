@@ -38,6 +38,20 @@ test('typing after a wrong code starts a new code', async ({ page }) => {
   await expect(page.getByText('Nothing waiting')).toBeVisible();
 });
 
+test("the browser's Back button returns from the code screen to the typed address", async ({
+  page,
+}) => {
+  const email = createEmailAddress();
+  await page.goto('/today');
+  await requestSignInCode(page, email);
+  await page.getByLabel('6-digit code').waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('textbox')).toHaveValue(email);
+  await expect(page).toHaveURL('/today');
+});
+
 test('a password chosen at sign-up works on another device', async ({
   page,
   createDevice,

@@ -18,6 +18,7 @@ export function PasswordField(props: Props): ReactNode {
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
+      submitBehavior="submit"
       trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}

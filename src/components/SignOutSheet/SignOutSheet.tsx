@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useRuntime } from '../../hooks/useRuntime';
 import { selectUnsentCount } from '../../redux/selectors';
-import { signOut } from '../../redux/thunks';
 import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
+import { useSignOut } from './useSignOut';
 
 type Props = {
   isVisible: boolean;
@@ -16,18 +14,8 @@ type Props = {
 
 export function SignOutSheet({ returnPath, ...sheetProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { links, services } = useRuntime();
+  const signOut = useSignOut(returnPath);
   const unsentCount = useAppSelector(selectUnsentCount);
-
-  const confirmSignOut = () => {
-    if (returnPath) {
-      links.deferPath(returnPath);
-    }
-    dispatch(signOut()).catch(error =>
-      services.logError('Signing out failed', error),
-    );
-  };
 
   return (
     <ConfirmSheet
@@ -43,7 +31,7 @@ export function SignOutSheet({ returnPath, ...sheetProps }: Props): ReactNode {
           : 'accounts.signOut.action',
       )}
       isDestructive={unsentCount > 0}
-      onConfirm={confirmSignOut}
+      onConfirm={signOut}
       {...sheetProps}
     />
   );

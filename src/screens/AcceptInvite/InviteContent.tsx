@@ -34,7 +34,7 @@ export function InviteContent({ token }: { token: string }): ReactNode {
   if (errorCode === 'notFound' || errorCode === 'invalidRequest') {
     return <UnusableInvite reason="notFound" />;
   }
-  if (errorCode) {
+  if (errorCode && !invite) {
     return (
       <EmptyState
         icon={CloudOff}

@@ -9,8 +9,9 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Group } from '../../components/Group/Group';
 import { Row } from '../../components/Row/Row';
 import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
+import { useSignOut } from '../../components/SignOutSheet/useSignOut';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrentUser } from '../../redux/selectors';
+import { selectCurrentUser, selectUnsentCount } from '../../redux/selectors';
 import type { InvitePreview } from '../../services/generated';
 import { useStyles } from './AcceptInviteScreen.styles';
 
@@ -20,7 +21,10 @@ export function WrongAccountInvite({ token, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useAppSelector(selectCurrentUser);
+  const hasUnsentEdits = useAppSelector(selectUnsentCount) > 0;
   const [isSheetVisible, setSheetVisible] = useState(false);
+  const returnPath = `invite/${token}`;
+  const signOut = useSignOut(returnPath);
 
   return (
     <EmptyState
@@ -45,12 +49,12 @@ export function WrongAccountInvite({ token, invite }: Props): ReactNode {
         </Group>
         <Button
           label={t('accounts.accept.switchAccount')}
-          onPress={() => setSheetVisible(true)}
+          onPress={hasUnsentEdits ? () => setSheetVisible(true) : signOut}
         />
       </View>
       <SignOutSheet
         isVisible={isSheetVisible}
-        returnPath={`invite/${token}`}
+        returnPath={returnPath}
         onClose={() => setSheetVisible(false)}
       />
     </EmptyState>

@@ -45,6 +45,7 @@ export function InviteForm({ projectId, onInvited }: Props): ReactNode {
           onSubmitEditing={sendInvite}
           autoComplete="off"
           enterKeyHint="send"
+          submitBehavior="submit"
           style={styles.field}
         />
         <Button
