@@ -43,12 +43,14 @@ export function ListMenuButton({
           <Row
             icon={Pencil}
             title={t('projects.rename')}
+            hasChevron={false}
             onPress={() => setSheetName('rename')}
           />
           <Row
             icon={Trash}
             tone="error"
             title={t(`projects.${kind}.delete`)}
+            hasChevron={false}
             onPress={() => setSheetName('delete')}
           />
         </Group>

@@ -18,6 +18,7 @@ import { PasswordField } from '../PasswordField/PasswordField';
 import { ResendCodeButton } from '../ResendCodeButton/ResendCodeButton';
 import { Text } from '../Text/Text';
 import type { TextInputHandle } from '../TextInput/TextInput';
+import { useStyles } from './SetPasswordForm.styles';
 
 type Props = {
   initialDelivery: CodeDelivery;
@@ -30,6 +31,7 @@ export function SetPasswordForm({
   onSaved,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { apiClient, services } = useRuntime();
   const { isPending, error, errorCode, runAction, clearError } =
     useOnlineAction();
@@ -71,7 +73,9 @@ export function SetPasswordForm({
         onChange={changeCode}
         onComplete={() => passwordRef.current?.focus()}
       />
-      <Text color="onSurfaceVariant">{t('accounts.password.rule')}</Text>
+      <Text color="onSurfaceVariant" style={styles.passwordRule}>
+        {t('accounts.password.rule')}
+      </Text>
       <PasswordField
         ref={passwordRef}
         label={t('accounts.password.newLabel')}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectUnsentCount } from '../../redux/selectors';
 import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
 import { useSignOut } from './useSignOut';
+import { useSignOutWarning } from './useSignOutWarning';
 
 type Props = {
   isVisible: boolean;
@@ -15,22 +14,16 @@ type Props = {
 export function SignOutSheet({ returnPath, ...sheetProps }: Props): ReactNode {
   const { t } = useTranslation();
   const signOut = useSignOut(returnPath);
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const warning = useSignOutWarning();
 
   return (
     <ConfirmSheet
       title={t('accounts.signOut.title')}
-      message={
-        unsentCount > 0
-          ? t('accounts.signOut.unsent', { count: unsentCount })
-          : t('accounts.signOut.message')
-      }
+      message={warning ?? t('accounts.signOut.message')}
       confirmLabel={t(
-        unsentCount > 0
-          ? 'accounts.signOut.discard'
-          : 'accounts.signOut.action',
+        warning ? 'accounts.signOut.discard' : 'accounts.signOut.action',
       )}
-      isDestructive={unsentCount > 0}
+      isDestructive={warning !== null}
       onConfirm={signOut}
       {...sheetProps}
     />

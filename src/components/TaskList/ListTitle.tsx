@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../Text/Text';
 import { useStyles } from './TaskList.styles';
 
-type Props = { title: string; subtitle: string; trailing?: ReactNode };
+type Props = { title: string; subtitle?: string; trailing?: ReactNode };
 
 /** The large title above a `TaskList`. It also names the browser tab. */
 export function ListTitle({ title, subtitle, trailing }: Props): ReactNode {
@@ -14,16 +14,23 @@ export function ListTitle({ title, subtitle, trailing }: Props): ReactNode {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View style={styles.titleRow}>
-      <View style={styles.titleTexts}>
-        <Text role="heading" aria-level={1} variant="title">
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="title"
+          style={styles.title}
+        >
           {title}
         </Text>
+        {trailing}
+      </View>
+      {subtitle ? (
         <Text variant="eyebrow" color="onSurfaceVariant">
           {subtitle}
         </Text>
-      </View>
-      {trailing}
+      ) : null}
     </View>
   );
 }

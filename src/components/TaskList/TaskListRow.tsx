@@ -1,3 +1,4 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../domain/calendarDate';
@@ -7,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import type { DateFormat } from '../../i18n/createDateFormat';
 import type { Task } from '../../services/generated';
-import { Chip } from '../Chip/Chip';
+import { IconButton } from '../IconButton/IconButton';
 import { CheckableTaskCard } from '../TaskCard/CheckableTaskCard';
 import { TaskCard } from '../TaskCard/TaskCard';
 import { useStyles } from './TaskList.styles';
@@ -56,10 +57,10 @@ export const TaskListRow = memo(function TaskListRow({
         }),
       }}
       trailing={
-        <Chip
-          tone="primary"
-          label={t('projects.dropped.restore')}
-          aria-label={t('projects.dropped.restoreTask', { title: task.title })}
+        <IconButton
+          icon={Undo2}
+          variant="tonal"
+          label={t('projects.dropped.restoreTask', { title: task.title })}
           onPress={() => restoreTask(task.id)}
         />
       }

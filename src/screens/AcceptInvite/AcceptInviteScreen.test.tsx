@@ -10,6 +10,7 @@ import { actAndFlush, renderApp } from '../../../test/renderApp';
 import { createFakeServices } from '../../../test/services/createFakeServices';
 import { signInWithSeed } from '../../../test/startCoreRuntime';
 import { selectProjects } from '../../redux/selectors';
+import { createTask } from '../../redux/thunks';
 import type { InvitePreview } from '../../services/generated';
 
 const INVITE: InvitePreview = {
@@ -104,6 +105,14 @@ it('loads the invite when the connection returns', async () => {
   expect(screen.getByText('Join Home')).toBeOnTheScreen();
 });
 
+it('keeps a loaded invite when the connection drops', async () => {
+  const { services } = await renderInvite();
+
+  await actAndFlush(() => services.network.setConnected(false));
+
+  expect(screen.getByText('Join Home')).toBeOnTheScreen();
+});
+
 it('shows another account which address to use', async () => {
   await renderInvite({ email: 'sam@example.com' });
 
@@ -113,11 +122,24 @@ it('shows another account which address to use', async () => {
 it('reopens the invite after switching to the invited account', async () => {
   const { runtime, server } = await renderInvite({ email: 'sam@example.com' });
   await pressButton('Switch account');
-  await pressButton('Sign out');
 
   await actAndFlush(() =>
     signInWithSeed(runtime, server, { user: buildOtherUser() }),
   );
 
   expect(await screen.findByText('Join Home')).toBeOnTheScreen();
+});
+
+it('asks before switching account discards an unsent edit', async () => {
+  const { services, dispatch } = await renderInvite({
+    email: 'sam@example.com',
+  });
+  await actAndFlush(() => {
+    services.network.setConnected(false);
+    dispatch(createTask({ title: 'Buy paint' }));
+  });
+
+  await pressButton('Switch account');
+
+  expect(screen.getByText(/^1 change hasn’t synced yet/)).toBeOnTheScreen();
 });

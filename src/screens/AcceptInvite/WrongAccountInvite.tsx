@@ -10,8 +10,9 @@ import { Group } from '../../components/Group/Group';
 import { Row } from '../../components/Row/Row';
 import { SignOutSheet } from '../../components/SignOutSheet/SignOutSheet';
 import { useSignOut } from '../../components/SignOutSheet/useSignOut';
+import { useSignOutWarning } from '../../components/SignOutSheet/useSignOutWarning';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectCurrentUser, selectUnsentCount } from '../../redux/selectors';
+import { selectCurrentUser } from '../../redux/selectors';
 import type { InvitePreview } from '../../services/generated';
 import { useStyles } from './AcceptInviteScreen.styles';
 
@@ -21,7 +22,7 @@ export function WrongAccountInvite({ token, invite }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useAppSelector(selectCurrentUser);
-  const hasUnsentEdits = useAppSelector(selectUnsentCount) > 0;
+  const needsConfirmation = useSignOutWarning() !== null;
   const [isSheetVisible, setSheetVisible] = useState(false);
   const returnPath = `invite/${token}`;
   const signOut = useSignOut(returnPath);
@@ -49,7 +50,7 @@ export function WrongAccountInvite({ token, invite }: Props): ReactNode {
         </Group>
         <Button
           label={t('accounts.accept.switchAccount')}
-          onPress={hasUnsentEdits ? () => setSheetVisible(true) : signOut}
+          onPress={needsConfirmation ? () => setSheetVisible(true) : signOut}
         />
       </View>
       <SignOutSheet

@@ -32,9 +32,10 @@ export function CopyableValue({ kind, value, onCopy }: Props): ReactNode {
         icon={Copy}
         label={t(`accounts.connect.${kind}.copy`)}
         variant="tonal"
-        onPress={() => {
-          copyText(value);
-          onCopy?.();
+        onPress={async () => {
+          if (await copyText(value)) {
+            onCopy?.();
+          }
         }}
       />
     </View>

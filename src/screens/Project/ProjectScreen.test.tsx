@@ -96,3 +96,13 @@ it('says so when another device deletes the project', async () => {
     screen.getByRole('heading', { name: 'Project not found' }),
   ).toBeOnTheScreen();
 });
+
+it('offers the capture draft of one project in the next', async () => {
+  const garden = buildProject({ name: 'Garden' });
+  const { runtime } = await renderApp({ path, projects: [home, garden] });
+  await fillField('New task', 'Oil the hinges');
+
+  await actAndFlush(() => runtime.links.openPath(`projects/${garden.id}`));
+
+  expect(screen.getByLabelText('New task')).toHaveTextContent('Oil the hinges');
+});

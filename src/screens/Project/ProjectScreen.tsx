@@ -48,7 +48,8 @@ export function ProjectScreen(): ReactNode {
         }
       />
       <CaptureBar
-        draftKey={`project:${projectId}`}
+        // All projects share one draft, so it stays reachable when its project is deleted.
+        draftKey="project"
         placeholder={t('projects.project.capturePlaceholder')}
         bottomInset={insets.bottom}
         projectId={project.id}

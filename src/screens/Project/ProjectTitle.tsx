@@ -20,7 +20,7 @@ export function ProjectTitle({ project }: { project: Project }): ReactNode {
     <ListTitle
       title={project.name}
       subtitle={sharingLabel ? `${countLabel} · ${sharingLabel}` : countLabel}
-      trailing={<ProjectRing projectId={project.id} size={sizes.touchTarget} />}
+      trailing={<ProjectRing projectId={project.id} size={sizes.tile} />}
     />
   );
 }

@@ -1,6 +1,9 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Group } from '../../components/Group/Group';
 import { NameSheet } from '../../components/NameSheet/NameSheet';
 import { Row } from '../../components/Row/Row';
@@ -18,22 +21,34 @@ export function ProjectGroup(): ReactNode {
 
   return (
     <>
-      <Group
-        footnote={
-          projects.length === 0 ? t('projects.firstProjectHint') : undefined
-        }
-      >
-        {projects.map(project => (
-          <ProjectRow key={project.id} project={project} />
-        ))}
-        <Row
-          icon={Plus}
-          tone="primary"
-          title={t('projects.project.new')}
-          hasChevron={false}
-          onPress={() => setIsCreating(true)}
-        />
-      </Group>
+      {projects.length === 0 ? (
+        <Group>
+          <EmptyState
+            icon={FolderPlus}
+            title={t('projects.emptyTitle')}
+            message={t('projects.firstProjectHint')}
+          >
+            <Button
+              icon={Plus}
+              label={t('projects.project.new')}
+              onPress={() => setIsCreating(true)}
+            />
+          </EmptyState>
+        </Group>
+      ) : (
+        <Group>
+          {projects.map(project => (
+            <ProjectRow key={project.id} project={project} />
+          ))}
+          <Row
+            icon={Plus}
+            tone="primary"
+            title={t('projects.project.new')}
+            hasChevron={false}
+            onPress={() => setIsCreating(true)}
+          />
+        </Group>
+      )}
       <NameSheet
         isVisible={isCreating}
         title={t('projects.project.new')}

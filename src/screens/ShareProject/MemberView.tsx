@@ -30,6 +30,8 @@ export function MemberView({ project, userId }: Props): ReactNode {
       message: t('accounts.share.leaveMessage', { project: project.name }),
       confirmLabel: t('accounts.share.leaveConfirm'),
       action: async () => {
+        // The server refuses queued edits to the project once the user has left it.
+        await syncNow();
         await removeMember(apiClient, project.id, userId);
         openTab('Projects');
         showToast({

@@ -54,7 +54,11 @@ export function StatusListScreen(): ReactNode {
         header={
           <ListTitle
             title={t(`${textKey}.title`)}
-            subtitle={t('projects.taskCount', { count: tasks.length })}
+            subtitle={
+              tasks.length > 0
+                ? t('projects.taskCount', { count: tasks.length })
+                : undefined
+            }
           />
         }
         emptyState={

@@ -1,0 +1,27 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useRuntime } from '../../hooks/useRuntime';
+import { selectRejections, selectUnsentCount } from '../../redux/selectors';
+
+/** Describes the edits or text that signing out would erase. Null when there are none. */
+export function useSignOutWarning(): string | null {
+  const { t } = useTranslation();
+  const { drafts } = useRuntime();
+  const unsentCount = useAppSelector(selectUnsentCount);
+  const hasRejectedText = useAppSelector(selectRejections).some(
+    ({ text }) => text,
+  );
+  const hasDraft = useSyncExternalStore(drafts.subscribe, () =>
+    drafts.hasText(),
+  );
+
+  const warnings: string[] = [];
+  if (unsentCount > 0) {
+    warnings.push(t('accounts.signOut.unsent', { count: unsentCount }));
+  }
+  if (hasRejectedText || hasDraft) {
+    warnings.push(t('accounts.signOut.unsavedText'));
+  }
+  return warnings.length > 0 ? warnings.join('\n\n') : null;
+}
