@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessageKey } from '../../services/api/getErrorMessageKey';
-import { ActionRow } from '../ActionRow/ActionRow';
-import { Button } from '../Button/Button';
+import { IconButton } from '../IconButton/IconButton';
+import { Row } from '../Row/Row';
 
 type Props = { errorCode: string; onRetry: () => void };
 
@@ -12,15 +13,15 @@ export function QueryErrorRow({ errorCode, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <ActionRow
+    <Row
       icon={CloudOff}
       title={t('accounts.loadFailed')}
       subtitle={t(getErrorMessageKey(errorCode))}
       trailing={
-        <Button
+        <IconButton
+          icon={RotateCw}
           label={t('common.tryAgain')}
-          variant="text"
-          size="inline"
+          variant="tonal"
           onPress={onRetry}
         />
       }

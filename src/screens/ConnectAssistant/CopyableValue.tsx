@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Text } from '../../components/Text/Text';
 import { useCopyText } from '../../hooks/useCopyText';
@@ -17,6 +17,11 @@ export function CopyableValue({ kind, value, onCopy }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const copyText = useCopyText();
+  const valueText = (
+    <Text variant="code" selectable>
+      {value}
+    </Text>
+  );
 
   return (
     <View style={styles.row}>
@@ -24,9 +29,14 @@ export function CopyableValue({ kind, value, onCopy }: Props): ReactNode {
         <Text variant="captionBold" color="onSurfaceVariant">
           {t(`accounts.connect.${kind}.label`)}
         </Text>
-        <Text variant="code" selectable>
-          {value}
-        </Text>
+        {kind === 'configuration' ? (
+          // Wrapping would destroy the indentation of the JSON.
+          <ScrollView horizontal tabIndex={0}>
+            {valueText}
+          </ScrollView>
+        ) : (
+          valueText
+        )}
       </View>
       <IconButton
         icon={Copy}

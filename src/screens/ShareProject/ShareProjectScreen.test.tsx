@@ -9,7 +9,9 @@ import {
 import { fillField, pressButton } from '../../../test/formActions';
 import { actAndFlush, renderApp } from '../../../test/renderApp';
 import { createFakeServices } from '../../../test/services/createFakeServices';
+import { loseMessage } from '../../../test/services/FakeNetwork';
 import { selectProjects } from '../../redux/selectors';
+import { createTask } from '../../redux/thunks';
 import type { Invite, InviteRequest, Project } from '../../services/generated';
 
 const MAYA = buildUser();
@@ -162,6 +164,23 @@ describe('a member', () => {
     expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(
       'Projects',
     );
+  });
+
+  it('sends queued edits before leaving', async () => {
+    const project = buildSharedProject(SAM, [MAYA]);
+    const { services, server, dispatch } = await renderShareScreen(project);
+    services.network.beforeRequest = loseMessage;
+    await actAndFlush(() =>
+      dispatch(createTask({ title: 'Buy paint', projectId: project.id })),
+    );
+    services.network.beforeRequest = null;
+    await pressButton('Leave project');
+
+    await pressButton('Leave');
+
+    expect([...server.database.tasks.values()]).toMatchObject([
+      { projectId: project.id },
+    ]);
   });
 
   it('is told when the owner removes them', async () => {
