@@ -16,6 +16,9 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     maxWidth: sizes.dialog,
     gap: spacing.md,
     padding: spacing.md,
+    // Separates the banner from the cards of the same colour below it.
+    borderWidth: 1,
+    borderColor: colors.accent,
     borderRadius: radius.group,
   },
   bannerHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

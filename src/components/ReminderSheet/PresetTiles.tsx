@@ -55,6 +55,7 @@ export function PresetTiles({
               variant="label"
               align="center"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+              style={styles.presetName}
             >
               {id === 'onTheDay'
                 ? formatDay(toCalendarDate(date))

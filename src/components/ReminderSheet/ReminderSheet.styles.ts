@@ -11,9 +11,12 @@ export const useStyles = createStyles(({ colors, surfaces }) => ({
     borderRadius: radius.card,
   },
   presetColumn: { flex: 1 },
+  // Keeps the times level when one tile's name wraps.
+  presetName: { marginVertical: 'auto' },
   selectedPreset: { backgroundColor: colors.primaryContainer },
   error: { paddingHorizontal: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Stacked buttons put the main one first, as in other sheets.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   removeButton: { flexGrow: 1 },
   setButton: { flexGrow: 10, flexShrink: 1 },
 }));

@@ -1,8 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow } from '../../components/ActionRow/ActionRow';
-import { Button } from '../../components/Button/Button';
+import { RemovableRow } from '../../components/RemovableRow/RemovableRow';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Assistant } from '../../services/generated';
 
@@ -16,7 +15,7 @@ export function AssistantRow({
   const { formatDayAndTime } = useDateFormat();
 
   return (
-    <ActionRow
+    <RemovableRow
       icon={Sparkles}
       tone="primary"
       title={label}
@@ -27,15 +26,9 @@ export function AssistantRow({
             })
           : t('accounts.assistants.neverUsed')
       }
-      trailing={
-        <Button
-          label={t('accounts.revoke')}
-          aria-label={t('accounts.revokeNamed', { name: label })}
-          variant="destructiveText"
-          size="inline"
-          onPress={onRevoke}
-        />
-      }
+      removeText={t('accounts.revoke')}
+      removeLabel={t('accounts.revokeNamed', { name: label })}
+      onRemove={onRevoke}
     />
   );
 }

@@ -2,10 +2,9 @@ import dayjs from 'dayjs';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow } from '../../components/ActionRow/ActionRow';
-import { Button } from '../../components/Button/Button';
 import { Group } from '../../components/Group/Group';
 import { QueryErrorRow } from '../../components/QueryErrorRow/QueryErrorRow';
+import { RemovableRow } from '../../components/RemovableRow/RemovableRow';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { OnlineQuery } from '../../hooks/useOnlineQuery';
@@ -34,20 +33,14 @@ export function InviteGroup({ query, onRevoke }: Props): ReactNode {
   return (
     <Group title={t('accounts.share.invited')}>
       {invites?.map(invite => (
-        <ActionRow
+        <RemovableRow
           key={invite.id}
           icon={Mail}
           title={invite.email}
           subtitle={formatExpiry(invite)}
-          trailing={
-            <Button
-              label={t('accounts.revoke')}
-              aria-label={t('accounts.revokeNamed', { name: invite.email })}
-              variant="destructiveText"
-              size="inline"
-              onPress={() => onRevoke(invite)}
-            />
-          }
+          removeText={t('accounts.revoke')}
+          removeLabel={t('accounts.revokeNamed', { name: invite.email })}
+          onRemove={() => onRevoke(invite)}
         />
       ))}
       {errorCode ? (

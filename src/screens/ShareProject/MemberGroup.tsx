@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow } from '../../components/ActionRow/ActionRow';
 import { Avatar } from '../../components/Avatar/Avatar';
-import { Button } from '../../components/Button/Button';
 import { Group } from '../../components/Group/Group';
-import { Text } from '../../components/Text/Text';
+import { RemovableRow } from '../../components/RemovableRow/RemovableRow';
+import { Row } from '../../components/Row/Row';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectUserId } from '../../redux/selectors';
 import type { ProjectMember } from '../../services/generated';
@@ -19,48 +18,43 @@ export function MemberGroup({ members, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const userId = useAppSelector(selectUserId);
 
-  const renderTrailing = (member: ProjectMember) => {
+  const renderMember = (member: ProjectMember) => {
+    const isCurrentUser = member.userId === userId;
+    const rowProps = {
+      leading: (
+        <Avatar
+          name={member.displayName}
+          tone={isCurrentUser ? 'primary' : 'info'}
+        />
+      ),
+      title: isCurrentUser ? t('common.you') : member.displayName,
+      subtitle: member.email,
+    };
     if (member.role === 'owner') {
       return (
-        <Text variant="value" color="onSurfaceVariant">
-          {t('accounts.share.owner')}
-        </Text>
+        <Row
+          key={member.userId}
+          {...rowProps}
+          value={t('accounts.share.owner')}
+        />
       );
     }
-    return (
-      onRemove && (
-        <Button
-          label={t('accounts.share.remove')}
-          aria-label={t('accounts.share.removeNamed', {
-            name: member.displayName,
-          })}
-          variant="destructiveText"
-          size="inline"
-          onPress={() => onRemove(member)}
-        />
-      )
+    return onRemove ? (
+      <RemovableRow
+        key={member.userId}
+        {...rowProps}
+        removeText={t('accounts.share.remove')}
+        removeLabel={t('accounts.share.removeNamed', {
+          name: member.displayName,
+        })}
+        onRemove={() => onRemove(member)}
+      />
+    ) : (
+      <Row key={member.userId} {...rowProps} />
     );
   };
 
   return (
-    <Group title={t('projects.members')}>
-      {members.map(member => {
-        const isCurrentUser = member.userId === userId;
-        return (
-          <ActionRow
-            key={member.userId}
-            leading={
-              <Avatar
-                name={member.displayName}
-                tone={isCurrentUser ? 'primary' : 'info'}
-              />
-            }
-            title={isCurrentUser ? t('common.you') : member.displayName}
-            subtitle={member.email}
-            trailing={renderTrailing(member)}
-          />
-        );
-      })}
-    </Group>
+    <Group title={t('projects.members')}>{members.map(renderMember)}</Group>
   );
 }
