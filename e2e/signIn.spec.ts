@@ -52,6 +52,21 @@ test("the browser's Back button returns from the code screen to the typed addres
   await expect(page).toHaveURL('/today');
 });
 
+test('the mailed code still signs in after a reload of the code screen', async ({
+  page,
+}) => {
+  const email = createEmailAddress();
+  await page.goto('/');
+  const code = await requestSignInCode(page, email);
+  await page.reload();
+  await page.getByLabel('Email address').fill(email);
+  await clickButton(page, 'Email me a code');
+
+  await page.getByLabel('6-digit code').fill(code);
+
+  await expect(page.getByText('Nothing waiting')).toBeVisible();
+});
+
 test('a password chosen at sign-up works on another device', async ({
   page,
   createDevice,

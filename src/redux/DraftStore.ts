@@ -19,6 +19,10 @@ export class DraftStore {
     return this.texts.get(key) ?? '';
   }
 
+  hasText(): boolean {
+    return [...this.texts.values()].some(text => text?.trim());
+  }
+
   setText(key: string, text: string): void {
     this.texts.set(key, text);
     this.changes.emit({ key, text });

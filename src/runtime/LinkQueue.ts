@@ -21,6 +21,10 @@ export class LinkQueue {
     this.pendingPath = path;
   }
 
+  getPendingPath(): string | undefined {
+    return this.pendingPath ?? undefined;
+  }
+
   /** Ignores the URLs of other schemes, such as an identity provider's redirect. */
   openUrl(url: string): void {
     if (APP_URL_PREFIX.test(url)) {

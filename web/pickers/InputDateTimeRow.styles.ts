@@ -18,6 +18,8 @@ export function getInputStyle(
 ): CSSProperties {
   return {
     position: 'absolute',
+    // The picker opens at the input's left edge, and has to fit a narrow window.
+    left: isVisible ? undefined : spacing.lg,
     right: spacing.lg,
     minHeight: sizes.tile,
     padding: `0 ${spacing.sm}px`,

@@ -56,7 +56,11 @@ export function NotificationBanner({
       style={styles.banner}
     >
       <View style={styles.bannerHeader}>
-        <Touchable onPress={() => sendResponse('open')} style={styles.fill}>
+        <Touchable
+          hoverEffect="fade"
+          onPress={() => sendResponse('open')}
+          style={styles.fill}
+        >
           <NotificationText title={title} body={body} />
         </Touchable>
         <IconButton

@@ -38,7 +38,11 @@ export function PermissionNotice({ checkId, actionStyle }: Props): ReactNode {
       message={t(`reminders.issue.${fix ? checkId : 'browser'}Message`)}
     >
       {fix && (
-        <Touchable onPress={fix.onPress} style={styles[actionStyle]}>
+        <Touchable
+          hoverEffect={actionStyle === 'link' ? 'fade' : 'tint'}
+          onPress={fix.onPress}
+          style={styles[actionStyle]}
+        >
           <Text
             variant="button"
             color="onWarningContainer"

@@ -1,6 +1,6 @@
-import { createStyles, spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 
-export const useStyles = createStyles(() => ({
+export const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -9,5 +9,12 @@ export const useStyles = createStyles(() => ({
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1, alignSelf: 'center', gap: spacing.xs },
+  codeBlock: {
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+  code: { padding: spacing.md },
 }));

@@ -17,37 +17,46 @@ export function CopyableValue({ kind, value, onCopy }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const copyText = useCopyText();
+  // Wrapping would destroy the indentation of the configuration, so it scrolls instead.
+  const isScrollable = kind === 'configuration';
   const valueText = (
     <Text variant="code" selectable>
       {value}
     </Text>
   );
 
+  const copyValue = async () => {
+    if (await copyText(value)) {
+      onCopy?.();
+    }
+  };
+
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="captionBold" color="onSurfaceVariant">
-          {t(`accounts.connect.${kind}.label`)}
-        </Text>
-        {kind === 'configuration' ? (
-          // Wrapping would destroy the indentation of the JSON.
-          <ScrollView horizontal tabIndex={0}>
-            {valueText}
-          </ScrollView>
-        ) : (
-          valueText
-        )}
+    <>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text variant="captionBold" color="onSurfaceVariant">
+            {t(`accounts.connect.${kind}.label`)}
+          </Text>
+          {!isScrollable && valueText}
+        </View>
+        <IconButton
+          icon={Copy}
+          label={t(`accounts.connect.${kind}.copy`)}
+          variant="tonal"
+          onPress={copyValue}
+        />
       </View>
-      <IconButton
-        icon={Copy}
-        label={t(`accounts.connect.${kind}.copy`)}
-        variant="tonal"
-        onPress={async () => {
-          if (await copyText(value)) {
-            onCopy?.();
-          }
-        }}
-      />
-    </View>
+      {isScrollable && (
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          style={styles.codeBlock}
+          contentContainerStyle={styles.code}
+        >
+          {valueText}
+        </ScrollView>
+      )}
+    </>
   );
 }

@@ -1,11 +1,19 @@
 import type { CodeRequest, SessionResponse, VerifyRequest } from '../generated';
+import { getErrorCode } from './ApiError';
 import { type ApiClient, formatBearerHeader } from './createApiClient';
 
+/** Also resolves when a code was mailed to the address moments ago, since that code is still valid. */
 export async function requestCode(
   client: ApiClient,
   request: CodeRequest,
 ): Promise<void> {
-  await client.post('/auth/code', request);
+  try {
+    await client.post('/auth/code', request);
+  } catch (error) {
+    if (getErrorCode(error) !== 'codeAlreadySent') {
+      throw error;
+    }
+  }
 }
 
 export async function verifyCode(
