@@ -25,7 +25,7 @@ export function startAppRuntime(services: PlatformServices): AppRuntime {
     ),
     observeStore(core.store, selectUserId, (_userId, previousUserId) => {
       if (previousUserId) {
-        services.resetLocation();
+        services.resetLocation(links.getPendingPath());
       }
     }),
     startWidgetUpdates(core.store, services),

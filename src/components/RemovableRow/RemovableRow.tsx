@@ -1,12 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Button } from '../Button/Button';
 import { IconButton } from '../IconButton/IconButton';
 import { Row, type RowProps } from '../Row/Row';
-
-/** At font scale 1. In a narrower window a text button would break an email address across lines. */
-const MIN_WIDTH_FOR_TEXT_BUTTON = 360;
 
 type Props = Omit<RowProps, 'onPress' | 'trailing'> & {
   removeText: string;
@@ -21,13 +18,13 @@ export function RemovableRow({
   onRemove,
   ...rowProps
 }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <Row
       {...rowProps}
       trailing={
-        width < MIN_WIDTH_FOR_TEXT_BUTTON * fontScale ? (
+        isNarrow ? (
           <IconButton
             icon={Minus}
             label={removeLabel}

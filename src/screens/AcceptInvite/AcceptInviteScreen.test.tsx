@@ -130,6 +130,14 @@ it('reopens the invite after switching to the invited account', async () => {
   expect(await screen.findByText('Join Home')).toBeOnTheScreen();
 });
 
+it('keeps the invite link as the location while switching account', async () => {
+  const { services } = await renderInvite({ email: 'sam@example.com' });
+
+  await pressButton('Switch account');
+
+  expect(services.resetLocation).toHaveBeenCalledWith('invite/token-1');
+});
+
 it('asks before switching account discards an unsent edit', async () => {
   const { services, dispatch } = await renderInvite({
     email: 'sam@example.com',

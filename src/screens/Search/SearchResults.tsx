@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TaskList } from '../../components/TaskList/TaskList';
-import { searchTasks } from '../../domain/searchTasks';
+import { indexTasks, searchTasks } from '../../domain/searchTasks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectSearchScope } from '../../redux/selectors/taskListSelectors';
@@ -16,6 +16,8 @@ export const SearchResults = memo(function SearchResults({
 }): ReactNode {
   const { t } = useTranslation();
   const scope = useAppSelector(selectSearchScope);
+  // Folds the text when the screen opens, so that the first letter does not wait for it.
+  useEffect(() => indexTasks(scope.tasks), [scope.tasks]);
   const tasks = useMemo(() => searchTasks(scope, query), [scope, query]);
   useAnnouncement(
     query && t('projects.search.resultCount', { count: tasks.length }),

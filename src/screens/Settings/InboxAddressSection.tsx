@@ -12,6 +12,7 @@ import {
 import { Row } from '../../components/Row/Row';
 import { showToast } from '../../components/Toast/showToast';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { regenerateInboxAddress } from '../../services/api/accountApi';
 
@@ -21,6 +22,7 @@ export function InboxAddressSection({
   address: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { apiClient, syncNow } = useRuntime();
   const copyText = useCopyText();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
@@ -46,7 +48,7 @@ export function InboxAddressSection({
         <Row
           icon={Mail}
           tone="info"
-          title={address}
+          title={isNarrow ? address.replace('@', '\n@') : address}
           aria-label={t('accounts.inboxAddress.copy', { address })}
           trailing={<Icon icon={Copy} color="onSurfaceVariant" />}
           hasChevron={false}

@@ -9,12 +9,14 @@ import { Row } from '../../components/Row/Row';
 import { toLocalDate } from '../../domain/calendarDate';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePermissionChecks } from '../../hooks/usePermissionChecks';
 import { selectCurrentUser } from '../../redux/selectors';
 import { MorningSummarySheet } from './MorningSummarySheet';
 
 export function RemindersSection(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { today, formatTime } = useDateFormat();
   const user = useAppSelector(selectCurrentUser);
@@ -23,6 +25,10 @@ export function RemindersSection(): ReactNode {
   if (!user) {
     return null;
   }
+  const problemLabel =
+    failedCount > 0
+      ? t('reminders.settings.toFix', { count: failedCount })
+      : undefined;
 
   return (
     <>
@@ -42,14 +48,11 @@ export function RemindersSection(): ReactNode {
           icon={BellRing}
           tone="warning"
           title={t('reminders.check.title')}
+          subtitle={isNarrow ? problemLabel : undefined}
           trailing={
-            failedCount > 0 && (
-              <Chip
-                size="small"
-                tone="warning"
-                label={t('reminders.settings.toFix', { count: failedCount })}
-              />
-            )
+            !isNarrow && problemLabel ? (
+              <Chip size="small" tone="warning" label={problemLabel} />
+            ) : null
           }
           onPress={() => navigation.navigate('ReminderCheck')}
         />

@@ -5,6 +5,7 @@ import { Group } from '../../components/Group/Group';
 import { RemovableRow } from '../../components/RemovableRow/RemovableRow';
 import { Row } from '../../components/Row/Row';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectUserId } from '../../redux/selectors';
 import type { ProjectMember } from '../../services/generated';
 
@@ -16,6 +17,7 @@ type Props = {
 
 export function MemberGroup({ members, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const userId = useAppSelector(selectUserId);
 
   const renderMember = (member: ProjectMember) => {
@@ -31,13 +33,11 @@ export function MemberGroup({ members, onRemove }: Props): ReactNode {
       subtitle: member.email,
     };
     if (member.role === 'owner') {
-      return (
-        <Row
-          key={member.userId}
-          {...rowProps}
-          value={t('accounts.share.owner')}
-        />
-      );
+      const roleLabel = t('accounts.share.owner');
+      const roleProps = isNarrow
+        ? { title: `${rowProps.title} · ${roleLabel}` }
+        : { value: roleLabel };
+      return <Row key={member.userId} {...rowProps} {...roleProps} />;
     }
     return onRemove ? (
       <RemovableRow
