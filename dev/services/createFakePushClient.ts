@@ -22,7 +22,7 @@ export function createFakePushClient(
   /** Closes the socket, or cancels the pending reconnection. */
   let disconnect: (() => void) | null = null;
 
-  function connect(deviceId: string): void {
+  function connectToGateway(deviceId: string): void {
     disconnect?.();
     const socket = openSocket(
       `${apiUrl.replace(/^http/, 'ws')}/dev/push/${deviceId}`,
@@ -31,7 +31,7 @@ export function createFakePushClient(
         onMessage: data => currentListener?.onPayload(JSON.parse(data)),
         onClose() {
           disconnect = clock.setTimeout(
-            () => connect(deviceId),
+            () => connectToGateway(deviceId),
             RECONNECT_DELAY_MS,
           );
         },
@@ -44,7 +44,7 @@ export function createFakePushClient(
     ...platformClient,
 
     async register(_config, deviceId) {
-      connect(deviceId);
+      connectToGateway(deviceId);
       const endpoint = `https://push.sunup.example/${deviceId}`;
       return {
         status: 'ready',

@@ -20,7 +20,7 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
     currentListener?.onResponse({ action: 'open', notification }),
   );
 
-  async function display(content: NotificationContent): Promise<void> {
+  async function displayNotification(content: NotificationContent): Promise<void> {
     if (
       getNotificationPermission() === 'granted' &&
       (await database.claimKey(content.occurrenceKey))
@@ -40,7 +40,7 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
   return {
     isPersistent: false,
     ...createPageTimers(notification =>
-      display(notification).catch(console.error),
+      displayNotification(notification).catch(console.error),
     ),
     setLabels: labels => database.setLabels(labels),
     display,
