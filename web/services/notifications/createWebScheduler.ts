@@ -43,7 +43,7 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
       displayNotification(notification).catch(console.error),
     ),
     setLabels: labels => database.setLabels(labels),
-    display,
+    display: displayNotification,
 
     async listDisplayed() {
       return (await presenter.list()).map(notification => notification.data);
