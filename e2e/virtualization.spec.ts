@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PHONE_VIEWPORT } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { waitForStablePage } from './support/waitForStablePage';
@@ -34,16 +35,20 @@ test.beforeEach(async ({ page, account }) => {
 });
 
 // Covers patches/react-native-web. Tall rows leave a gap between estimated and measured frames.
-test('a list does not mount every row when it scrolls after an insert', async ({
+test('a list does not mount every row after an insert', async ({
   page,
   account,
 }) => {
   const fields = { title: 'Tall row '.repeat(20) };
   await account.pushMutations(Array(10).fill({ type: 'task.create', fields }));
-  await page.getByRole('button', { name: 'Tall row' }).first().hover();
+  await page.getByRole('button', { name: 'Tall row' }).first().waitFor();
   await waitForRenderBatches(page);
 
-  await page.mouse.wheel(0, 150);
+  // This moves the end of the list's window into the gap.
+  await page.setViewportSize({
+    ...PHONE_VIEWPORT,
+    height: PHONE_VIEWPORT.height + 36,
+  });
   await waitForRenderBatches(page);
 
   expect(await getRows(page).count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
