@@ -6,6 +6,7 @@ import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { startDrag, swipeElement, type PointerType } from './support/startDrag';
 import type { TestAccount } from './support/TestAccount';
+import { waitForStoredDraft } from './support/waitForStoredDraft';
 
 const TITLES = ['Call plumber', 'Buy paint', 'Post letter'];
 const MANY_TITLES = Array.from(
@@ -171,6 +172,7 @@ test('notes typed in Task detail survive a reload', async ({
   await openToday(page, account, TITLES);
   await getRow(page, 'Call plumber').tap();
   await page.getByRole('textbox', { name: 'Notes' }).fill('The tap drips');
+  await waitForStoredDraft(page);
 
   await page.reload();
 
