@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { FormScreen } from '../../components/FormScreen/FormScreen';
 import { Notice } from '../../components/Notice/Notice';
+import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -18,6 +19,7 @@ export function DeleteAccountScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { isPending, error, runAction, clearError } = useOnlineAction();
   const [text, setText] = useState('');
+  const instruction = t('accounts.deletion.label', { word: CONFIRMATION_WORD });
   const isConfirmed =
     text.normalize('NFKC').trim().toUpperCase() === CONFIRMATION_WORD;
 
@@ -37,8 +39,10 @@ export function DeleteAccountScreen(): ReactNode {
         tone="neutral"
         message={t('accounts.deletion.sharing')}
       />
+      <Text variant="item">{instruction}</Text>
       <TextField
-        label={t('accounts.deletion.label', { word: CONFIRMATION_WORD })}
+        label={instruction}
+        placeholder={CONFIRMATION_WORD}
         value={text}
         error={error}
         onChangeText={setText}

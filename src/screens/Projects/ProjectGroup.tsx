@@ -2,6 +2,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Group } from '../../components/Group/Group';
@@ -12,9 +13,11 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectProjects } from '../../redux/selectors';
 import { createProject } from '../../redux/thunks';
 import { ProjectRow } from './ProjectRow';
+import { useStyles } from './ProjectsScreen.styles';
 
 export function ProjectGroup(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const projects = useAppSelector(selectProjects);
   const [isCreating, setIsCreating] = useState(false);
@@ -22,7 +25,7 @@ export function ProjectGroup(): ReactNode {
   return (
     <>
       {projects.length === 0 ? (
-        <Group>
+        <View style={styles.emptyCard}>
           <EmptyState
             icon={FolderPlus}
             title={t('projects.emptyTitle')}
@@ -34,7 +37,7 @@ export function ProjectGroup(): ReactNode {
               onPress={() => setIsCreating(true)}
             />
           </EmptyState>
-        </Group>
+        </View>
       ) : (
         <Group>
           {projects.map(project => (
