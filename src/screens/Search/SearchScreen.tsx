@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { SearchBar } from './SearchBar';
 import { SearchResults } from './SearchResults';
