@@ -111,7 +111,7 @@ test('the capture link focuses the input', async ({ page }) => {
 
 test('editing a voice transcript focuses the input', async ({ page }) => {
   await page.getByRole('button', { name: 'Add by voice' }).click();
-  await page.getByText('Pick up the parcel').waitFor();
+  await page.getByRole('dialog').getByText('Pick up the parcel').waitFor();
 
   await page.getByRole('button', { name: 'Edit as text' }).click();
 
