@@ -3,7 +3,7 @@ import { pressButton } from '../../../test/formActions';
 import { actAndFlush, renderComponent } from '../../../test/renderApp';
 import { selectSessionStatus } from '../../redux/selectors';
 import { rejectionsAdded } from '../../redux/slices/syncSlice';
-import { createTask } from '../../redux/thunks';
+import { createTask, updateUser } from '../../redux/thunks';
 import { SignOutSheet } from './SignOutSheet';
 
 const UNSAVED_TEXT_WARNING = /^Some text you typed/;
@@ -23,6 +23,19 @@ async function renderWithUnsentEdits() {
 
 it('gives no warning when nothing would be lost', async () => {
   await renderSheet();
+
+  expect(
+    screen.getByText(/^Your tasks stay in your account/),
+  ).toBeOnTheScreen();
+});
+
+it('gives no warning for an unsent change of timezone', async () => {
+  const { services, dispatch } = await renderSheet();
+
+  await actAndFlush(() => {
+    services.network.setConnected(false);
+    dispatch(updateUser({ timezone: 'Asia/Tokyo' }));
+  });
 
   expect(
     screen.getByText(/^Your tasks stay in your account/),
