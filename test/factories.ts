@@ -71,7 +71,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
   };
 }
 
-export function buildMember(
+function buildMember(
   { id, displayName, email }: User,
   role: ProjectMember['role'] = 'member',
 ): ProjectMember {

@@ -8,7 +8,7 @@ import type {
   WidgetSnapshot,
 } from '../../src/services/CaptureServices';
 
-export class FakeSpeechRecognizer implements SpeechRecognizer {
+class FakeSpeechRecognizer implements SpeechRecognizer {
   languageTag: string | null = null;
   listener: SpeechListener | null = null;
   openSettings = jest.fn(async () => undefined);
@@ -35,7 +35,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 }
 
-export class FakeWidget implements Widget {
+class FakeWidget implements Widget {
   /** Undefined until the first write, and null once cleared. */
   snapshot: WidgetSnapshot | null | undefined;
   writeCount = 0;
@@ -50,7 +50,7 @@ export class FakeWidget implements Widget {
   }
 }
 
-export class FakeActionQueue implements ActionQueue {
+class FakeActionQueue implements ActionQueue {
   actions: QueuedAction[] = [];
   private listeners = new Set<() => void>();
 

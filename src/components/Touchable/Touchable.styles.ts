@@ -5,7 +5,7 @@ export const useStyles = createStyles(({ colors }) => ({
   tint: {
     backgroundImage: `linear-gradient(${colors.hoverTint}, ${colors.hoverTint})`,
   },
-  fade: { opacity: 0.92 },
+  fade: { opacity: 0.96 },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 }));

@@ -20,7 +20,9 @@ export function createWebScheduler(database: NotificationDatabase): Scheduler {
     currentListener?.onResponse({ action: 'open', notification }),
   );
 
-  async function displayNotification(content: NotificationContent): Promise<void> {
+  async function displayNotification(
+    content: NotificationContent,
+  ): Promise<void> {
     if (
       getNotificationPermission() === 'granted' &&
       (await database.claimKey(content.occurrenceKey))
