@@ -12,6 +12,8 @@ export function mountApp(services: PlatformServices): void {
   }
   // Without this a browser keeps painting the other tabs, and the Tab key reaches their controls.
   enableScreens();
+  // The fonts load while storage is read, so the first screen is laid out once and with its text.
+  Promise.allSettled(Array.from(document.fonts, font => font.load()));
   const runtime = startAppRuntime(services);
   const setDocumentLanguage = (language: string) => {
     document.documentElement.lang = language;

@@ -55,12 +55,10 @@ function findIdsByName(
   entities: readonly (Project | Tag)[],
   sigil: '#' | '@',
   term: string,
-): Set<string | null> {
-  return new Set(
-    entities
-      .filter(({ name }) => foldText(sigil + name).includes(term))
-      .map(({ id }) => id),
-  );
+): string[] {
+  return entities
+    .filter(({ name }) => foldText(sigil + name).includes(term))
+    .map(({ id }) => id);
 }
 
 export type SearchScope = {
@@ -83,8 +81,8 @@ export function searchTasks(
     const tagIds = findIdsByName(tags, '@', term);
     return (task: Task) =>
       getFoldedText(task).includes(term) ||
-      projectIds.has(task.projectId) ||
-      task.tagIds.some(tagId => tagIds.has(tagId));
+      projectIds.some(projectId => projectId === task.projectId) ||
+      tagIds.some(tagId => task.tagIds.includes(tagId));
   });
   return tasks.filter(task =>
     predicates.every(matchesTerm => matchesTerm(task)),

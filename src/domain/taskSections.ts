@@ -44,10 +44,14 @@ export function groupIntoSections(
   tasks: readonly Task[],
   today: CalendarDate,
 ): TaskSection[] {
-  return SECTION_NAMES.map(name => ({
+  const tasksByName = new Map<SectionName, Task[]>(
+    SECTION_NAMES.map(name => [name, []]),
+  );
+  for (const task of tasks) {
+    tasksByName.get(getSectionName(task, today))?.push(task);
+  }
+  return Array.from(tasksByName, ([name, sectionTasks]) => ({
     name,
-    tasks: tasks
-      .filter(task => getSectionName(task, today) === name)
-      .sort(COMPARATORS[name]),
+    tasks: sectionTasks.sort(COMPARATORS[name]),
   })).filter(section => section.tasks.length > 0);
 }

@@ -23,6 +23,9 @@ const SECTION_TITLE_KEYS = {
   dropped: 'projects.dropped.title',
 } as const;
 
+/** On a phone. Each search mounts this many rows before its first frame. */
+const ROWS_PER_SCREEN = 8;
+
 type Item = Task | { id: string; heading: string };
 
 type Props = {
@@ -87,6 +90,7 @@ export function TaskList({
         hasFinishedFirstPull ? emptyState : <FirstPullState />
       }
       itemLayoutAnimation={animatesRows ? ROW_TRANSITION : undefined}
+      initialNumToRender={ROWS_PER_SCREEN}
       windowSize={5}
       // A browser would also dismiss the keyboard on the scroll that follows a save.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -7,6 +7,7 @@ import {
   type TextVariant,
 } from '../../theme';
 import { getMaxFontScale } from './getMaxFontScale';
+import { useStyles } from './Text.styles';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -22,6 +23,7 @@ export function Text({
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles();
   const { lineHeight, ...font } = typography[variant];
   // iOS shrinks the text to 4 pt when pixel rounding makes its frame shorter than a fixed line height.
   const omitsLineHeight =
@@ -32,8 +34,7 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
-        font,
-        !omitsLineHeight && { lineHeight },
+        omitsLineHeight ? font : styles[variant],
         { color: colors[color], textAlign: align },
         style,
       ]}

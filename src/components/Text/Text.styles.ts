@@ -1,0 +1,3 @@
+import { createStyles, typography } from '../../theme';
+
+export const useStyles = createStyles(() => typography);
