@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import type { UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { createClassicScriptPlugin } from './createClassicScriptPlugin.mts';
 import { createSecurityPolicyPlugin } from './createSecurityPolicyPlugin.mts';
 import { createWorkletsPlugin } from './createWorkletsPlugin.mts';
 
@@ -36,6 +37,7 @@ export function createViteConfig({
     plugins: [
       react(),
       createWorkletsPlugin(),
+      createClassicScriptPlugin(),
       createSecurityPolicyPlugin(apiUrl),
       VitePWA({
         strategies: 'injectManifest',
