@@ -12,12 +12,17 @@ CredentialsDep = Annotated[
 ]
 
 
-def authenticate_request(
-    services: ServicesDep, credentials: CredentialsDep
-) -> Principal:
+async def get_bearer_token(credentials: CredentialsDep) -> str:
     if credentials is None:
         raise UnauthorizedError("Authorization header must hold a bearer token")
-    return authenticate_token(services, credentials.credentials)
+    return credentials.credentials
+
+
+BearerTokenDep = Annotated[str, Depends(get_bearer_token)]
+
+
+def authenticate_request(services: ServicesDep, token: BearerTokenDep) -> Principal:
+    return authenticate_token(services, token)
 
 
 PrincipalDep = Annotated[Principal, Depends(authenticate_request)]

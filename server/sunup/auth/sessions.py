@@ -76,22 +76,24 @@ def decode_session_id(services: Services, token: str) -> UUID:
 
 
 def authenticate_token(services: Services, token: str) -> Principal:
+    with services.database.open_read_session() as session:
+        return load_principal(services, session, token)
+
+
+def load_principal(services: Services, session: Session, token: str) -> Principal:
+    """`session` must come from `open_read_session`, so that a renewal commits."""
     session_id = decode_session_id(services, token)
     now = services.clock.now()
-    with services.database.open_read_session() as session:
-        parameters = {"session_id": session_id}
-        row = get_connection(session).execute(SELECT_SESSION, parameters).one_or_none()
+    parameters = {"session_id": session_id}
+    row = get_connection(session).execute(SELECT_SESSION, parameters).one_or_none()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError("session has been revoked or has expired")
 
     expires_at = now + SESSION_IDLE_TIMEOUT
     if expires_at - row.expires_at >= SESSION_RENEWAL_INTERVAL:
-        with services.database.begin_transaction() as session:
-            session.execute(
-                update(SessionRow)
-                .where(SessionRow.id == session_id)
-                .values(expires_at=expires_at)
-            )
+        session.execute(
+            update(SessionRow).filter_by(id=session_id).values(expires_at=expires_at)
+        )
     return Principal(user_id=row.user_id, session_id=session_id)
 
 

@@ -7,7 +7,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from sunup.auth.dependencies import CredentialsDep, authenticate_request
+from sunup.auth.dependencies import BearerTokenDep
+from sunup.auth.sessions import authenticate_token, load_principal
 from sunup.devices.reports import store_device_report
 from sunup.http.dependencies import ServicesDep
 from sunup.sync.pull import MAX_PAGE_SIZE, read_changes
@@ -20,10 +21,10 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.post("", response_model=PushResponse)
 def push_mutations(
-    body: PushRequest, credentials: CredentialsDep, services: ServicesDep
+    body: PushRequest, token: BearerTokenDep, services: ServicesDep
 ) -> Response:
     """Applies the mutations in order. A repeated mutation id gets its first result."""
-    principal = authenticate_request(services, credentials)
+    principal = authenticate_token(services, token)
     with begin_write(services, principal.user_id) as transaction:
         transaction.events.actor_session_id = principal.session_id
         results = apply_mutations(transaction, body.mutations)
@@ -34,15 +35,15 @@ def push_mutations(
 
 @router.get("", response_model=PullResponse)
 def pull_changes(
-    credentials: CredentialsDep,
+    token: BearerTokenDep,
     services: ServicesDep,
     since: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> Response:
     """Returns up to `limit` changes after `since`, or 410 for an unusable cursor."""
-    user_id = authenticate_request(services, credentials).user_id
     inbox_domain, now = services.settings.inbox_domain, services.clock.now()
     with services.database.open_read_session() as session:
+        user_id = load_principal(services, session, token).user_id
         page = read_changes(session, user_id, since, inbox_domain, now, limit)
     return build_response(page)
 
