@@ -75,6 +75,7 @@ def seed_database() -> None:
 def print_addresses(ports: Ports) -> None:
     emails = " or ".join(build_email(name, DEMO_DOMAIN) for name in DEMO_NAMES)
     print(
+        f"Web version   http://localhost:{ports.web}\n"
         f"API           http://localhost:{ports.api}\n"
         f"Mailbox       http://localhost:{ports.mailbox_http} (codes and invites)\n"
         f"Inbound SMTP  localhost:{ports.inbound_smtp}\n"
