@@ -44,7 +44,9 @@ def build_page_query() -> Select[int, EntityType, str, str | None]:
             SyncChangeRow.version > bindparam("version"),
         )
         .order_by(SyncChangeRow.version)
-        .limit(bindparam("limit", type_=Integer, literal_execute=True))
+        # With a known limit and stale statistics, PostgreSQL sorts all the remaining
+        # rows for every page. A subquery hides the limit, so it reads in index order.
+        .limit(select(bindparam("limit", type_=Integer)).scalar_subquery())
         .subquery()
     )
     entity_id = page.c.entity_id
