@@ -6,6 +6,8 @@ from sunup.sync.pull import MAX_PAGE_SIZE, read_changes
 TASK_COUNT = 500
 # Enough for psycopg to prepare a statement and for PostgreSQL to cache its plan.
 WARM_UP_PULL_COUNT = 15
+# Enough rows for the planner to consider a bitmap scan and a sort.
+LARGE_UPLOAD_BATCH_COUNT = 20
 
 COUNT_ROWS_READ = text(
     "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables"
@@ -51,9 +53,10 @@ def test_pull_after_a_large_upload_reads_one_page_of_changes(
 ):
     database = Database(database_url, pool_size=1)
     with database.open_read_session() as session:
-        session.execute(text("VACUUM FULL sync_changes"))
-    create_tasks(owner, TASK_COUNT)
-    create_tasks(owner, TASK_COUNT)
+        # TRUNCATE also resets the planner's row count to unknown.
+        session.execute(text("TRUNCATE sync_changes"))
+    for _ in range(LARGE_UPLOAD_BATCH_COUNT):
+        create_tasks(owner, TASK_COUNT)
 
     row_count = count_rows_read_by_pull(
         database, clock, owner, "sync_changes", limit=100
