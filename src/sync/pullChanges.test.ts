@@ -5,7 +5,12 @@ import { FakeClock, TEST_NOW } from '../../test/services/FakeClock';
 import { loseMessage } from '../../test/services/FakeNetwork';
 import { startCoreRuntime } from '../../test/startCoreRuntime';
 import { listVisibleTitles } from '../../test/syncQueries';
-import { selectHasFinishedFirstPull, selectTasks } from '../redux/selectors';
+import { observeStore } from '../redux/observeStore';
+import {
+  selectHasFinishedFirstPull,
+  selectIsOffline,
+  selectTasks,
+} from '../redux/selectors';
 import { createTask, updateTask } from '../redux/thunks';
 
 const tasks = ['a', 'b', 'c'].map(id => buildTask({ id, title: id }));
@@ -117,4 +122,25 @@ it('finishes the first pull on a link too slow for a full page', async () => {
   await device.runtime.syncNow();
 
   expect(listVisibleTitles(device)).toEqual(['a', 'b', 'c']);
+});
+
+it('stays offline when the connection drops while a pull is being stored', async () => {
+  const { runtime, services, server, user } = await startCoreRuntime({ tasks });
+  const offlineValues = [];
+  observeStore(runtime.store, selectIsOffline, value =>
+    offlineValues.push(value),
+  );
+  const unsubscribe = observeStore(runtime.store, selectTasks, () => {
+    unsubscribe();
+    services.network.setConnected(false);
+  });
+
+  server.applyRemoteMutation(user, {
+    type: 'task.delete',
+    targetId: 'a',
+    fields: {},
+  });
+  await flushPromises();
+
+  expect(offlineValues).toEqual([true]);
 });

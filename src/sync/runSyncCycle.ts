@@ -9,13 +9,14 @@ const SYNC_LOCK_NAME = 'sync';
 
 /** A mutation leaves the queue only after its effect or its rejection is in storage. */
 async function exchangeChanges(context: SyncContext): Promise<boolean> {
-  const { store, persistence } = context;
+  const { services, store, persistence } = context;
   await persistence.saveQueue();
   await persistence.loadChanges();
 
   const { acknowledgedIds, rejections } = await pushMutations(context);
   const isPersisted = await pullChanges(context);
-  store.dispatch(offlineChanged(false));
+  // The connection can drop while the response is being stored.
+  store.dispatch(offlineChanged(!services.network.isConnected()));
   if (!isPersisted || acknowledgedIds.length === 0) {
     return isPersisted;
   }
