@@ -3,32 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { CaptureTarget } from '../../hooks/useCapture';
 import { durationsMs } from '../../theme';
 import { useModalQueue } from '../Sheet/ModalQueue';
 import { useCloseOnBlur } from '../Sheet/useCloseOnBlur';
-import { VoiceSheet } from './VoiceSheet';
+import { VoiceSheet, type VoiceSheetProps } from './VoiceSheet';
 import { useStyles } from './VoiceSheet.styles';
 
-type Props = {
-  isOpen: boolean;
-  /** The draft that holds the transcript until Save or Cancel. */
-  draftKey: string;
-  target: CaptureTarget;
-  onClose: () => void;
-  onSaved?: () => void;
-  /** The user prefers typing. Called once the sheet is gone, when an input can take focus. */
-  onEdit: () => void;
-};
-
-export function VoiceModal({
-  isOpen,
-  draftKey,
-  target,
-  onClose,
-  onSaved,
-  onEdit,
-}: Props): ReactNode {
+/** Presents `VoiceSheet`. Calls `onEdit` once the modal is gone, when an input can take focus. */
+export function VoiceModal(props: VoiceSheetProps): ReactNode {
+  const { isOpen, onClose, onEdit } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -64,11 +47,7 @@ export function VoiceModal({
       style={styles.modal}
     >
       <VoiceSheet
-        isOpen={isOpen}
-        draftKey={draftKey}
-        target={target}
-        onClose={onClose}
-        onSaved={onSaved}
+        {...props}
         onEdit={() => {
           isEditRequested.current = true;
           onClose();

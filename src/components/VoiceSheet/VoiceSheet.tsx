@@ -12,13 +12,15 @@ import { DictationView } from './DictationView';
 import { useDictation } from './useDictation';
 import { useStyles } from './VoiceSheet.styles';
 
-type Props = {
+export type VoiceSheetProps = {
   /** False during the exit animation. */
   isOpen: boolean;
+  /** The draft that holds the transcript until Save or Cancel. */
   draftKey: string;
   target: CaptureTarget;
   onClose: () => void;
   onSaved?: () => void;
+  /** The user prefers typing. */
   onEdit: () => void;
 };
 
@@ -29,7 +31,7 @@ export function VoiceSheet({
   onClose,
   onSaved,
   onEdit,
-}: Props): ReactNode {
+}: VoiceSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
